@@ -1,0 +1,5 @@
+"""Sample data of the conditions package."""
+
+
+def seed_conditions() -> None:
+    """Create the sample rows."""

@@ -1,0 +1,5 @@
+"""Sample data of the sea package."""
+
+
+def seed_sea() -> None:
+    """Create the sample rows."""

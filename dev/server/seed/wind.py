@@ -1,0 +1,5 @@
+"""Sample data of the wind package."""
+
+
+def seed_wind() -> None:
+    """Create the sample rows."""

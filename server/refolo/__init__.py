@@ -1,0 +1,1 @@
+"""Refolo server: HTTP API, Socket.IO, background jobs and back office."""

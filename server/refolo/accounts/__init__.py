@@ -1,0 +1,1 @@
+"""Users, e-mail code sign-in, sessions and account deletion."""

@@ -1,0 +1,1 @@
+"""Wind alerts and their notifications."""

@@ -1,0 +1,1 @@
+"""Condition reports that members submit for a spot."""

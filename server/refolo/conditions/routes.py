@@ -1,0 +1,5 @@
+"""HTTP routes of the conditions package."""
+
+from flask import Blueprint
+
+BLUEPRINTS: list[Blueprint] = []

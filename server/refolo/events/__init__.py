@@ -1,0 +1,1 @@
+"""The event schedule and each member's season."""

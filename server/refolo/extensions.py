@@ -1,0 +1,20 @@
+"""Flask extensions, unbound until `create_app` initialises them."""
+
+from flask_compress import Compress
+from flask_jwt_extended import JWTManager
+from flask_limiter import Limiter
+from flask_limiter.util import get_remote_address
+from flask_mail import Mail
+from flask_migrate import Migrate
+from flask_socketio import SocketIO
+from flask_sqlalchemy import SQLAlchemy
+
+from refolo.database import Base
+
+compress = Compress()
+db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
+jwt = JWTManager()
+limiter = Limiter(get_remote_address)
+mail = Mail()
+migrate = Migrate()
+socketio = SocketIO()

@@ -1,0 +1,1 @@
+"""Import of forecast, warning, tide and current files."""

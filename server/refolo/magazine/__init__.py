@@ -1,0 +1,1 @@
+"""Articles, videos, editions and favourites."""

@@ -1,0 +1,1 @@
+"""Stored photos, videos and PDF files."""

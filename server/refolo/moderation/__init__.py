@@ -1,0 +1,1 @@
+"""Reports, blocks and the visibility of member content."""

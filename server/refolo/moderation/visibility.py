@@ -1,0 +1,40 @@
+"""The one rule that decides which member content a viewer sees."""
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, exists, or_
+from sqlalchemy.orm import aliased
+
+from refolo.accounts.models import User, UserStatus
+from refolo.moderation.models import Block, ModeratedModel
+
+UserId = SQLColumnExpression[str] | str
+
+
+def build_author_filter(author_id: UserId, viewer: User | None) -> ColumnElement[bool]:
+    """Match authors who are neither suspended, deleted, nor blocked by `viewer`."""
+    author = aliased(User)
+    is_active = exists().where(author.id == author_id, author.status == UserStatus.ACTIVE)
+    if viewer is None:
+        return is_active
+    is_blocked = exists().where(Block.blocker_id == viewer.id, Block.blocked_id == author_id)
+    return and_(is_active, ~is_blocked)
+
+
+def build_visibility_filter(
+    model: type[ModeratedModel], viewer: User | None
+) -> ColumnElement[bool]:
+    """Match the rows of `model` that `viewer` may see. None is a visitor."""
+    return and_(
+        model.build_lifecycle_filter(),
+        model.moderation_reason.is_(None),
+        build_author_filter(model.user_id, viewer),
+    )
+
+
+def build_block_filter(first_user_id: UserId, second_user_id: UserId) -> ColumnElement[bool]:
+    """Match when either user has blocked the other."""
+    return exists().where(
+        or_(
+            and_(Block.blocker_id == first_user_id, Block.blocked_id == second_user_id),
+            and_(Block.blocker_id == second_user_id, Block.blocked_id == first_user_id),
+        )
+    )

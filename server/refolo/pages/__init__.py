@@ -1,0 +1,1 @@
+"""Public HTML pages: terms, privacy, contact and account deletion."""

@@ -1,0 +1,1 @@
+"""Tides, currents, port weather and warnings."""

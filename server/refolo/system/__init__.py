@@ -1,0 +1,1 @@
+"""Region description, health check and job monitoring."""

@@ -1,0 +1,1 @@
+"""Spots, weather stations, readings and forecasts."""
