@@ -1,0 +1,3 @@
+export function reportError(error) {
+  console.error(error)
+}

@@ -1,0 +1,2 @@
+/** The preview has no splash screen. */
+export async function hideSplashScreen() {}

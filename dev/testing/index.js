@@ -1,0 +1,2 @@
+export * from './mockServer'
+export * from './renderApp'

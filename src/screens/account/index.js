@@ -1,0 +1,5 @@
+export { MySpaceScreen } from './MySpaceScreen'
+
+export const accountRoutes = {}
+
+export const AccountSync = () => null

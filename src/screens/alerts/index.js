@@ -1,0 +1,5 @@
+export const alertsRoutes = {}
+
+export const PushListener = () => null
+
+export const useAlertCount = () => undefined

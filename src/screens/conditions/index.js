@@ -1,0 +1,3 @@
+export const conditionsRoutes = {}
+
+export const ConditionReportList = () => null

@@ -1,0 +1,5 @@
+export const crewRoutes = {}
+
+export const CrewPane = () => null
+
+export const useMyCrewPostCount = () => undefined

@@ -1,0 +1,5 @@
+export const marketRoutes = {}
+
+export const MarketPane = () => null
+
+export const useMyAdCount = () => undefined

@@ -1,0 +1,5 @@
+export { NewsScreen } from './NewsScreen'
+
+export const newsRoutes = {}
+
+export const useFavouriteCount = () => undefined

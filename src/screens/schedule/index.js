@@ -1,0 +1,5 @@
+export { ScheduleScreen } from './ScheduleScreen'
+
+export const scheduleRoutes = {}
+
+export const useSeasonCount = () => undefined

@@ -1,0 +1,5 @@
+export { SeaScreen } from './SeaScreen'
+
+export const seaRoutes = {}
+
+export const ActiveWarningBanner = () => null

@@ -1,0 +1,5 @@
+export { WindScreen } from './WindScreen'
+
+export const windRoutes = {}
+
+export const HomeSpotStrip = () => null

@@ -1,0 +1,2 @@
+export * from './runtimeSlice'
+export * from './watchDevice'

@@ -1,0 +1,35 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native'
+import { useRef } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { useFeedback } from '../overlays/FeedbackProvider'
+
+/**
+ * Asks for confirmation before the screen closes while `hasChanges` is true.
+ * Returns `allowLeaving`, which a form calls after saving and before it navigates away.
+ */
+export function useDiscardGuard(hasChanges, onDiscard) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const { askConfirmation } = useFeedback()
+  const isLeavingAllowedRef = useRef(false)
+
+  usePreventRemove(hasChanges, async ({ data }) => {
+    if (!isLeavingAllowedRef.current) {
+      const isConfirmed = await askConfirmation({
+        title: t('form.discardTitle'),
+        message: t('form.discardMessage'),
+        confirmLabel: t('form.discard'),
+        cancelLabel: t('form.keepEditing'),
+        isDestructive: true
+      })
+      if (!isConfirmed) return
+      onDiscard?.()
+    }
+    navigation.dispatch(data.action)
+  })
+
+  return function allowLeaving() {
+    isLeavingAllowedRef.current = true
+  }
+}
