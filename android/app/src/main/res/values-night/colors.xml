@@ -1,0 +1,3 @@
+<resources>
+    <color name="primary">#7CCBD5</color>
+</resources>
