@@ -374,6 +374,24 @@ def upgrade() -> None:
             "user_id", "idempotency_key", name=op.f("uq_crew_posts_user_id_idempotency_key")
         ),
     )
+    op.create_index(
+        op.f("ix_crew_posts_owner_status_created_at_id"),
+        "crew_posts",
+        ["owner_status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_crew_posts_owner_status_type_created_at_id"),
+        "crew_posts",
+        ["owner_status", "type", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_crew_posts_user_id_created_at_id"),
+        "crew_posts",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "favourites",
         sa.Column("user_id", sa.Text(), nullable=False),
@@ -486,6 +504,7 @@ def upgrade() -> None:
         sa.Column("subject_id", sa.Text(), nullable=False),
         sa.Column("owner_id", sa.Text(), nullable=False),
         sa.Column("initiator_id", sa.Text(), nullable=False),
+        sa.Column("last_sequence", sa.Integer(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["initiator_id"], ["users.id"], name=op.f("fk_threads_initiator_id")
@@ -658,6 +677,7 @@ def upgrade() -> None:
         "messages",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("thread_id", sa.Text(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
         sa.Column("text", sa.Text(), nullable=False),
         sa.Column(
             "moderation_reason",
@@ -676,9 +696,48 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_messages_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint("thread_id", "sequence", name=op.f("uq_messages_thread_id_sequence")),
         sa.UniqueConstraint(
             "user_id", "idempotency_key", name=op.f("uq_messages_user_id_idempotency_key")
         ),
+    )
+    op.create_table(
+        "thread_memberships",
+        sa.Column("thread_id", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Text(), nullable=False),
+        sa.Column("peer_id", sa.Text(), nullable=False),
+        sa.Column("last_received_sequence", sa.Integer(), nullable=False),
+        sa.Column("last_read_sequence", sa.Integer(), nullable=False),
+        sa.Column("last_activity_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["peer_id"], ["users.id"], name=op.f("fk_thread_memberships_peer_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["thread_id"],
+            ["threads.id"],
+            name=op.f("fk_thread_memberships_thread_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_thread_memberships_user_id")
+        ),
+        sa.PrimaryKeyConstraint("thread_id", "user_id", name=op.f("pk_thread_memberships")),
+    )
+    op.create_index(
+        op.f("ix_thread_memberships_peer_id"), "thread_memberships", ["peer_id"], unique=False
+    )
+    op.create_index(
+        "ix_thread_memberships_unread",
+        "thread_memberships",
+        ["user_id"],
+        unique=False,
+        postgresql_where="last_received_sequence > last_read_sequence",
+    )
+    op.create_index(
+        op.f("ix_thread_memberships_user_id_last_activity_at_thread_id"),
+        "thread_memberships",
+        ["user_id", "last_activity_at", "thread_id"],
+        unique=False,
     )
     op.create_table(
         "videos",
@@ -698,6 +757,17 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("videos")
+    op.drop_index(
+        op.f("ix_thread_memberships_user_id_last_activity_at_thread_id"),
+        table_name="thread_memberships",
+    )
+    op.drop_index(
+        "ix_thread_memberships_unread",
+        table_name="thread_memberships",
+        postgresql_where="last_received_sequence > last_read_sequence",
+    )
+    op.drop_index(op.f("ix_thread_memberships_peer_id"), table_name="thread_memberships")
+    op.drop_table("thread_memberships")
     op.drop_table("messages")
     op.drop_table("editions")
     op.drop_index(
@@ -721,6 +791,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_media_files_user_id"), table_name="media_files")
     op.drop_table("media_files")
     op.drop_table("favourites")
+    op.drop_index(op.f("ix_crew_posts_user_id_created_at_id"), table_name="crew_posts")
+    op.drop_index(op.f("ix_crew_posts_owner_status_type_created_at_id"), table_name="crew_posts")
+    op.drop_index(op.f("ix_crew_posts_owner_status_created_at_id"), table_name="crew_posts")
     op.drop_table("crew_posts")
     op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
     op.drop_table("blocks")
