@@ -1,0 +1,1 @@
+export const MAX_ALERT_COUNT = 10
