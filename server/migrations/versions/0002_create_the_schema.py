@@ -66,6 +66,16 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("name", name=op.f("pk_job_runs")),
     )
     op.create_table(
+        "sign_in_codes",
+        sa.Column("email_hash", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("request_count", sa.Integer(), nullable=False),
+        sa.Column("window_ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("email_hash", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_table(
         "spots",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -198,6 +208,7 @@ def upgrade() -> None:
         ),
         sa.Column("is_staff", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("erased_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["home_spot_id"], ["spots.id"], name=op.f("fk_users_home_spot_id"), ondelete="SET NULL"
         ),
@@ -425,6 +436,57 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_media_files_user_id"), "media_files", ["user_id"], unique=False)
     op.create_table(
+        "moderation_actions",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("moderator_id", sa.Text(), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "restore",
+                "remove",
+                "dismiss",
+                "suspend",
+                "reinstate",
+                name="actiontype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "ad",
+                "crew",
+                "report",
+                "message",
+                "user",
+                name="reporttargettype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["moderator_id"], ["users.id"], name=op.f("fk_moderation_actions_moderator_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_moderation_actions")),
+    )
+    op.create_index(
+        op.f("ix_moderation_actions_moderator_id"),
+        "moderation_actions",
+        ["moderator_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_moderation_actions_target_type_target_id"),
+        "moderation_actions",
+        ["target_type", "target_id"],
+        unique=False,
+    )
+    op.create_table(
         "reports",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("reporter_id", sa.Text(), nullable=False),
@@ -464,6 +526,7 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("is_notification_pending", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id"), ondelete="CASCADE"
@@ -477,6 +540,9 @@ def upgrade() -> None:
         ),
     )
     op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"], unique=False)
+    op.create_index(
+        op.f("ix_reports_status_created_at"), "reports", ["status", "created_at"], unique=False
+    )
     op.create_table(
         "season_entries",
         sa.Column("user_id", sa.Text(), nullable=False),
@@ -786,8 +852,14 @@ def downgrade() -> None:
     op.drop_table("threads")
     op.drop_index(op.f("ix_season_entries_event_id"), table_name="season_entries")
     op.drop_table("season_entries")
+    op.drop_index(op.f("ix_reports_status_created_at"), table_name="reports")
     op.drop_index(op.f("ix_reports_reporter_id"), table_name="reports")
     op.drop_table("reports")
+    op.drop_index(
+        op.f("ix_moderation_actions_target_type_target_id"), table_name="moderation_actions"
+    )
+    op.drop_index(op.f("ix_moderation_actions_moderator_id"), table_name="moderation_actions")
+    op.drop_table("moderation_actions")
     op.drop_index(op.f("ix_media_files_user_id"), table_name="media_files")
     op.drop_table("media_files")
     op.drop_table("favourites")
@@ -811,6 +883,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_warnings_valid_to"), table_name="warnings")
     op.drop_table("warnings")
     op.drop_table("spots")
+    op.drop_table("sign_in_codes")
     op.drop_table("job_runs")
     op.drop_index(op.f("ix_import_logs_created_at"), table_name="import_logs")
     op.drop_table("import_logs")

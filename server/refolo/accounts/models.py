@@ -47,6 +47,8 @@ class User(Base):
     status: Mapped[UserStatus] = mapped_column(default=UserStatus.ACTIVE)
     is_staff: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[CreationTime]
+    # When the erasure job removed the data of a deleted user.
+    erased_at: Mapped[datetime | None]
 
     @property
     def is_profile_complete(self) -> bool:
@@ -61,3 +63,17 @@ class AuthSession(Base):
     id: Mapped[PrimaryKey]
     user_id: Mapped[str] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     created_at: Mapped[CreationTime]
+
+
+class SignInCode(Base):
+    """The latest unused code of one address. A successful sign-in deletes the row."""
+
+    __tablename__ = "sign_in_codes"
+
+    email_hash: Mapped[str] = mapped_column(primary_key=True)
+    code_hash: Mapped[str]
+    expires_at: Mapped[datetime]
+    attempt_count: Mapped[int]
+    # The codes requested for this address in the rate-limit window that ends at `window_ends_at`.
+    request_count: Mapped[int]
+    window_ends_at: Mapped[datetime]

@@ -5,9 +5,10 @@ from datetime import timedelta
 from flask_jwt_extended import create_access_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
 from refolo.accounts.models import AuthSession, User, UserStatus
+from refolo.clock import get_current_time
 from refolo.errors import UnauthorizedError
 from refolo.extensions import db
 
@@ -38,3 +39,16 @@ def authenticate_token(token: str) -> User:
     if user is None:
         raise UnauthorizedError("unauthorized", "The token has been revoked.")
     return user
+
+
+def revoke_token(token: str) -> None:
+    db.session.execute(delete(AuthSession).where(AuthSession.id == decode_session_id(token)))
+
+
+def revoke_user_tokens(user: User) -> None:
+    db.session.execute(delete(AuthSession).where(AuthSession.user_id == user.id))
+
+
+def delete_expired_sessions() -> None:
+    oldest_valid_time = get_current_time() - TOKEN_LIFETIME
+    db.session.execute(delete(AuthSession).where(AuthSession.created_at < oldest_valid_time))

@@ -1,8 +1,9 @@
 from enum import StrEnum
 
-from sqlalchemy import CheckConstraint, ColumnElement, ForeignKey, UniqueConstraint, true
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import CheckConstraint, ColumnElement, ForeignKey, Index, UniqueConstraint, true
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from refolo.accounts.models import User
 from refolo.accounts.ownership import OwnedModel
 from refolo.database import Base, CreationTime, PrimaryKey
 
@@ -34,6 +35,14 @@ class ReportStatus(StrEnum):
     DISMISSED = "dismissed"
 
 
+class ActionType(StrEnum):
+    RESTORE = "restore"
+    REMOVE = "remove"
+    DISMISS = "dismiss"
+    SUSPEND = "suspend"
+    REINSTATE = "reinstate"
+
+
 class ModeratedModel(OwnedModel):
     """Member content that moderation can hide.
 
@@ -53,7 +62,10 @@ class ModeratedModel(OwnedModel):
 
 class Report(Base):
     __tablename__ = "reports"
-    __table_args__ = (UniqueConstraint("target_type", "target_id", "reporter_id"),)
+    __table_args__ = (
+        UniqueConstraint("target_type", "target_id", "reporter_id"),
+        Index(None, "status", "created_at"),
+    )
 
     id: Mapped[PrimaryKey]
     reporter_id: Mapped[str] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
@@ -62,7 +74,11 @@ class Report(Base):
     reason: Mapped[ReportReason]
     note: Mapped[str | None]
     status: Mapped[ReportStatus] = mapped_column(default=ReportStatus.OPEN)
+    # True from an item's first open report until staff have been e-mailed about it.
+    is_notification_pending: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[CreationTime]
+
+    reporter: Mapped[User] = relationship()
 
 
 class Block(Base):
@@ -76,3 +92,21 @@ class Block(Base):
         ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True
     )
     created_at: Mapped[CreationTime]
+
+    blocked_user: Mapped[User] = relationship(foreign_keys=[blocked_id])
+
+
+class ModerationAction(Base):
+    """The audit record of one staff decision."""
+
+    __tablename__ = "moderation_actions"
+    __table_args__ = (Index(None, "target_type", "target_id"),)
+
+    id: Mapped[PrimaryKey]
+    moderator_id: Mapped[str] = mapped_column(ForeignKey("users.id"), index=True)
+    action: Mapped[ActionType]
+    target_type: Mapped[ReportTargetType]
+    target_id: Mapped[str]
+    created_at: Mapped[CreationTime]
+
+    moderator: Mapped[User] = relationship()

@@ -4,7 +4,8 @@ from sqlalchemy import ColumnElement, SQLColumnExpression, and_, exists, or_
 from sqlalchemy.orm import aliased
 
 from refolo.accounts.models import User, UserStatus
-from refolo.moderation.models import Block, ModeratedModel
+from refolo.messaging.models import Message
+from refolo.moderation.models import Block, ModeratedModel, Report, ReportTargetType
 
 UserId = SQLColumnExpression[str] | str
 
@@ -23,10 +24,22 @@ def build_visibility_filter(
     model: type[ModeratedModel], viewer: User | None
 ) -> ColumnElement[bool]:
     """Match the rows of `model` that `viewer` may see. None is a visitor."""
-    return and_(
+    conditions = [
         model.build_lifecycle_filter(),
         model.moderation_reason.is_(None),
         build_author_filter(model.user_id, viewer),
+    ]
+    if model is Message and viewer is not None:
+        conditions.append(~build_reported_message_filter(viewer))
+    return and_(*conditions)
+
+
+def build_reported_message_filter(viewer: User) -> ColumnElement[bool]:
+    """Match the messages that `viewer` has reported, whatever staff decided about them."""
+    return exists().where(
+        Report.target_type == ReportTargetType.MESSAGE,
+        Report.target_id == Message.id,
+        Report.reporter_id == viewer.id,
     )
 
 

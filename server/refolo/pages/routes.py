@@ -1,5 +1,10 @@
-"""HTTP routes of the pages package."""
-
 from flask import Blueprint
 
-BLUEPRINTS: list[Blueprint] = []
+blueprint = Blueprint(
+    "pages",
+    __name__,
+    template_folder="templates",
+    static_folder="static",
+    static_url_path="/static/pages",
+)
+BLUEPRINTS = [blueprint]
