@@ -38,6 +38,7 @@ def build_flask_settings(config: Config) -> dict[str, Any]:
             "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC"},
         },
         "RATELIMIT_STORAGE_URI": config.redis_url or "memory://",
+        "RATELIMIT_STORAGE_OPTIONS": {"socket_connect_timeout": 1, "socket_timeout": 1},
         "RATELIMIT_IN_MEMORY_FALLBACK_ENABLED": True,
         "COMPRESS_ALGORITHM": ["gzip"],
         "COMPRESS_EVALUATE_CONDITIONAL_REQUEST": False,

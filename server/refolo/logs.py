@@ -1,11 +1,33 @@
 """JSON logs. They contain no URL, header, client address or SQL parameter."""
 
 import logging.config
+import re
 import time
+from typing import Any
 
 from flask import Flask, Response, g, request
+from pythonjsonlogger.json import JsonFormatter
 
 logger = logging.getLogger("refolo.requests")
+
+# Libraries quote these in their own messages and in exceptions.
+SENSITIVE_TEXT = re.compile(
+    r"""
+    (?<![\w.%+-]) [\w.%+-]+ @ [\w-]+ (\.[\w-]+)+   # an e-mail address
+    | (?<=/data/report/) [\w-]+                    # an Ecowitt station key
+    | (?<=PASSWORD=) [\w%-]+                       # a Weather Underground station key
+    | (?<=ip=) [\da-f.:]+                          # a client address in gunicorn's warnings
+    """,
+    re.VERBOSE,
+)
+
+
+class RedactingFormatter(JsonFormatter):
+    def process_log_record(self, log_data: dict[str, Any]) -> dict[str, Any]:
+        return {
+            key: SENSITIVE_TEXT.sub("[redacted]", value) if isinstance(value, str) else value
+            for key, value in log_data.items()
+        }
 
 
 def configure_logging(level: str = "INFO") -> None:
@@ -15,12 +37,17 @@ def configure_logging(level: str = "INFO") -> None:
             "disable_existing_loggers": False,
             "formatters": {
                 "json": {
-                    "()": "pythonjsonlogger.json.JsonFormatter",
+                    "()": RedactingFormatter,
                     "fmt": "%(levelname)s %(name)s %(message)s",
                     "timestamp": True,
                 }
             },
             "handlers": {"stderr": {"class": "logging.StreamHandler", "formatter": "json"}},
+            "loggers": {
+                "gunicorn.error": {"handlers": [], "propagate": True},
+                # At INFO it logs the key of each exceeded limit, which is an address.
+                "flask-limiter": {"level": "WARNING"},
+            },
             "root": {"level": level, "handlers": ["stderr"]},
         }
     )
