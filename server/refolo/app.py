@@ -18,6 +18,7 @@ from refolo.context import CONFIG_KEY, SERVICES_KEY
 from refolo.extensions import compress, db, jwt, limiter, mail, migrate, socketio
 from refolo.flask_settings import build_flask_settings
 from refolo.logs import register_request_logging
+from refolo.messaging.client_manager import create_client_manager
 from refolo.messaging.sockets import register_socket_handlers
 from refolo.services import Services
 
@@ -41,7 +42,9 @@ def create_app(config: Config, services: Services) -> Flask:
         app,
         async_mode="gevent",
         transports=["websocket"],
-        message_queue=config.redis_url,
+        client_manager=create_client_manager(config.redis_url),
+        # One socket's events are handled in order, so its messages are stored in the order sent.
+        async_handlers=False,
         max_http_buffer_size=MAX_SOCKET_PACKET_BYTES,
         # Sockets authenticate with a bearer token, not a cookie, so the origin grants nothing.
         cors_allowed_origins="*",
