@@ -1,4 +1,5 @@
 from enum import StrEnum
+from typing import ClassVar
 
 from sqlalchemy import CheckConstraint, ColumnElement, ForeignKey, Index, UniqueConstraint, true
 from sqlalchemy.orm import Mapped, mapped_column, relationship
@@ -51,6 +52,8 @@ class ModeratedModel(OwnedModel):
     """
 
     __abstract__ = True
+    # True for content that stays visible, anonymised, after its author deletes their account.
+    outlives_author: ClassVar[bool] = False
 
     moderation_reason: Mapped[HiddenReason | None]
 

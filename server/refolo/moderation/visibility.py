@@ -10,14 +10,17 @@ from refolo.moderation.models import Block, ModeratedModel, Report, ReportTarget
 UserId = SQLColumnExpression[str] | str
 
 
-def build_author_filter(author_id: UserId, viewer: User | None) -> ColumnElement[bool]:
-    """Match authors who are neither suspended, deleted, nor blocked by `viewer`."""
+def build_author_filter(
+    author_id: UserId, viewer: User | None, *, include_deleted: bool = False
+) -> ColumnElement[bool]:
+    """Match authors who are neither suspended nor blocked by `viewer`, nor by default deleted."""
     author = aliased(User)
-    is_active = exists().where(author.id == author_id, author.status == UserStatus.ACTIVE)
+    statuses = [UserStatus.ACTIVE, UserStatus.DELETED] if include_deleted else [UserStatus.ACTIVE]
+    has_visible_status = exists().where(author.id == author_id, author.status.in_(statuses))
     if viewer is None:
-        return is_active
+        return has_visible_status
     is_blocked = exists().where(Block.blocker_id == viewer.id, Block.blocked_id == author_id)
-    return and_(is_active, ~is_blocked)
+    return and_(has_visible_status, ~is_blocked)
 
 
 def build_visibility_filter(
@@ -27,7 +30,7 @@ def build_visibility_filter(
     conditions = [
         model.build_lifecycle_filter(),
         model.moderation_reason.is_(None),
-        build_author_filter(model.user_id, viewer),
+        build_author_filter(model.user_id, viewer, include_deleted=model.outlives_author),
     ]
     if model is Message and viewer is not None:
         conditions.append(~build_reported_message_filter(viewer))
