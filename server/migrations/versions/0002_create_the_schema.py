@@ -427,7 +427,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("user_id", sa.Text(), nullable=True),
-        sa.Column("byte_count", sa.Integer(), nullable=False),
+        sa.Column("byte_count", sa.BigInteger(), nullable=False),
         sa.Column("width", sa.Integer(), nullable=True),
         sa.Column("height", sa.Integer(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),

@@ -1,6 +1,6 @@
 from enum import StrEnum
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import BigInteger, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from refolo.database import Base, CreationTime, PrimaryKey
@@ -19,7 +19,8 @@ class MediaFile(Base):
     kind: Mapped[MediaKind]
     # The uploading member. NULL for the magazine's own files.
     user_id: Mapped[str | None] = mapped_column(ForeignKey("users.id"), index=True)
-    byte_count: Mapped[int]
+    # Includes the thumbnail of an image.
+    byte_count: Mapped[int] = mapped_column(BigInteger)
     width: Mapped[int | None]
     height: Mapped[int | None]
     created_at: Mapped[CreationTime]
