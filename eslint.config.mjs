@@ -10,7 +10,6 @@ const PHONE_GLOBALS = Object.fromEntries(
   [
     'AbortController',
     'FormData',
-    'Intl',
     'TextEncoder',
     'URLSearchParams',
     'XMLHttpRequest',

@@ -1,2 +1,3 @@
 export * from './mockServer'
 export * from './renderApp'
+export * from './timeZone'

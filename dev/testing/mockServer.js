@@ -1,6 +1,9 @@
+import { TEST_UTC_OFFSETS } from './timeZone'
+
 export const TEST_REGION = {
   name: 'Test Strait',
   timeZone: 'Europe/Rome',
+  utcOffsets: TEST_UTC_OFFSETS,
   bounds: { south: 37.92, west: 15.42, north: 38.33, east: 15.85 },
   publisher: { name: 'Test Publisher', email: 'editor@example.org', address: '1 Harbour Road' },
   publicUrl: 'https://refolo.example',

@@ -1,7 +1,4 @@
-// The forced polyfills replace Node's Intl, so tests run the code that Hermes runs.
-import '@formatjs/intl-pluralrules/polyfill-force.js'
-import '@formatjs/intl-numberformat/polyfill-force.js'
-import '@formatjs/intl-datetimeformat/polyfill-force.js'
+import './restrictIntl'
 import '../../src/polyfills'
 
 import AsyncStorage from '@react-native-async-storage/async-storage'

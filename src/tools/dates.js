@@ -1,5 +1,4 @@
 // An instant is an ISO 8601 string or epoch milliseconds. A calendar date is 'YYYY-MM-DD'.
-import { TZDate, tzOffset } from '@date-fns/tz'
 import { UTCDate } from '@date-fns/utc'
 import { format } from 'date-fns/format'
 import { enGB } from 'date-fns/locale/en-GB'
@@ -10,30 +9,25 @@ export const HOUR_MS = 60 * MINUTE_MS
 export const DAY_MS = 24 * HOUR_MS
 
 const LOCALE_BY_LANGUAGE = { en: enGB, it }
-const midnightOffsetCache = new Map()
 
 export const toTimestamp = (instant) => new Date(instant).getTime()
 
-function getMidnightOffset(dayIndex, timeZone) {
-  const cacheKey = `${timeZone}:${dayIndex}`
-  if (!midnightOffsetCache.has(cacheKey)) {
-    midnightOffsetCache.set(cacheKey, tzOffset(timeZone, new Date(dayIndex * DAY_MS)))
-  }
-  return midnightOffsetCache.get(cacheKey)
+/** Builds a `timeZone` from the `utcOffsets` of GET /region. Hermes has no usable zone data. */
+export function createTimeZone(utcOffsets) {
+  return utcOffsets.map(({ validFrom, minutes }) => ({
+    startTime: toTimestamp(validFrom),
+    offsetMs: minutes * MINUTE_MS
+  }))
 }
 
-/** The polyfilled zone lookup is slow, so it runs per instant only on a transition day. */
-function getOffsetMinutes(timestamp, timeZone) {
-  const dayIndex = Math.floor(timestamp / DAY_MS)
-  const offset = getMidnightOffset(dayIndex, timeZone)
-  const isTransitionDay = offset !== getMidnightOffset(dayIndex + 1, timeZone)
-  return isTransitionDay ? tzOffset(timeZone, new Date(timestamp)) : offset
+function getOffsetMs(timestamp, timeZone) {
+  return (timeZone.findLast(({ startTime }) => startTime <= timestamp) ?? timeZone[0]).offsetMs
 }
 
 /** Returns a date whose getters (getHours, getDay) give the wall clock of `timeZone`. */
 export function toWallClock(instant, timeZone) {
   const timestamp = toTimestamp(instant)
-  return new UTCDate(timestamp + getOffsetMinutes(timestamp, timeZone) * MINUTE_MS)
+  return new UTCDate(timestamp + getOffsetMs(timestamp, timeZone))
 }
 
 export function toCalendarDate(instant, timeZone) {
@@ -46,8 +40,9 @@ export function addCalendarDays(calendarDate, dayCount) {
 
 /** Returns the timestamp at which `calendarDate` begins in `timeZone`. */
 export function getStartOfDay(calendarDate, timeZone) {
-  const [year, month, day] = calendarDate.split('-').map(Number)
-  return new TZDate(year, month - 1, day, timeZone).getTime()
+  const utcMidnight = toTimestamp(calendarDate)
+  const estimate = utcMidnight - getOffsetMs(utcMidnight, timeZone)
+  return utcMidnight - getOffsetMs(estimate, timeZone)
 }
 
 export function formatInstant(instant, pattern, { timeZone, language }) {

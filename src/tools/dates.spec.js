@@ -1,3 +1,4 @@
+import { TEST_TIME_ZONE } from '../../dev/testing/timeZone'
 import {
   addCalendarDays,
   formatCalendarDate,
@@ -8,7 +9,7 @@ import {
   toCalendarDate
 } from './dates'
 
-const ROME = { timeZone: 'Europe/Rome', language: 'en' }
+const ROME = { timeZone: TEST_TIME_ZONE, language: 'en' }
 
 it('formats an instant in the region zone', () => {
   expect(formatInstant('2025-06-01T22:30:00Z', 'd MMMM HH:mm', ROME)).toBe('2 June 00:30')

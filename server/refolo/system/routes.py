@@ -2,9 +2,11 @@ from typing import Any
 
 from refolo.api.blueprint import ApiBlueprint
 from refolo.api.public_cache import cache_publicly
+from refolo.clock import get_region_date
 from refolo.context import get_config, get_services
 from refolo.system import service
 from refolo.system.schemas import HealthSchema, RegionSchema
+from refolo.system.utc_offsets import list_utc_offsets
 
 blueprint = ApiBlueprint("system", __name__)
 BLUEPRINTS = [blueprint]
@@ -27,6 +29,7 @@ def get_region() -> dict[str, Any]:
     return {
         "name": config.region.name,
         "time_zone": config.region.time_zone.key,
+        "utc_offsets": list_utc_offsets(config.region.time_zone, get_region_date().year),
         "bounds": config.region,
         "publisher": config.publisher,
         "public_url": config.public_url,

@@ -1,6 +1,6 @@
 from marshmallow import fields
 
-from refolo.api.schemas import BaseSchema
+from refolo.api.schemas import BaseSchema, UtcDateTime
 
 
 class HealthSchema(BaseSchema):
@@ -20,9 +20,15 @@ class PublisherSchema(BaseSchema):
     address = fields.String(required=True)
 
 
+class UtcOffsetSchema(BaseSchema):
+    valid_from = UtcDateTime(required=True)
+    minutes = fields.Integer(required=True)
+
+
 class RegionSchema(BaseSchema):
     name = fields.String(required=True)
     time_zone = fields.String(required=True)
+    utc_offsets = fields.List(fields.Nested(UtcOffsetSchema), required=True)
     bounds = fields.Nested(BoundsSchema, required=True)
     publisher = fields.Nested(PublisherSchema, required=True)
     public_url = fields.String(required=True)

@@ -1,4 +1,8 @@
-import { createSlice } from '@reduxjs/toolkit'
+import { createSelector, createSlice } from '@reduxjs/toolkit'
+
+import { createTimeZone } from '../../tools/dates'
+
+const ZERO_OFFSET = [{ validFrom: 0, minutes: 0 }]
 
 export const regionSlice = createSlice({
   name: 'region',
@@ -11,7 +15,10 @@ export const regionSlice = createSlice({
   selectors: {
     /** Null until the first response. No other request succeeds before that. */
     selectRegion: (state) => state.description,
-    selectTimeZone: (state) => state.description?.timeZone ?? 'UTC'
+    selectTimeZone: createSelector(
+      (state) => state.description?.utcOffsets ?? ZERO_OFFSET,
+      createTimeZone
+    )
   }
 })
 
