@@ -7,7 +7,7 @@ from typing import Protocol
 
 from flask_mail import Message
 
-from refolo.extensions import mail
+from refolo.accounts.smtp import send_smtp_mail
 
 
 @dataclass(frozen=True)
@@ -32,6 +32,6 @@ class Services:
     """The defaults are the production implementations."""
 
     generate_sign_in_code: Callable[[], str] = generate_random_code
-    send_mail: Callable[[Message], None] = mail.send
+    send_mail: Callable[[Message], None] = send_smtp_mail
     # None means that no push transport is configured.
     push_sender: PushSender | None = None
