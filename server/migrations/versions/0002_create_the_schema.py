@@ -289,6 +289,16 @@ def upgrade() -> None:
         ),
         sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "search_vector",
+            postgresql.TSVECTOR(),
+            sa.Computed(
+                "to_tsvector('unaccented', translate(title || ' ' || description || ' ' || town, '/.-_@:,', '       '))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.Column(
             "moderation_reason",
             sa.Enum(
@@ -306,6 +316,24 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "user_id", "idempotency_key", name=op.f("uq_ads_user_id_idempotency_key")
         ),
+    )
+    op.create_index(
+        op.f("ix_ads_category_published_at_id"),
+        "ads",
+        ["category", "published_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_ads_published_at_id"), "ads", ["published_at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_ads_search_vector"),
+        "ads",
+        ["search_vector"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_index(
+        op.f("ix_ads_user_id_created_at_id"), "ads", ["user_id", "created_at", "id"], unique=False
     )
     op.create_table(
         "auth_sessions",
@@ -693,6 +721,7 @@ def upgrade() -> None:
         ),
         sa.Column("comment", sa.Text(), nullable=False),
         sa.Column("photo_id", sa.Text(), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column(
             "moderation_reason",
             sa.Enum(
@@ -871,6 +900,15 @@ def downgrade() -> None:
     op.drop_table("blocks")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
+    op.drop_index(op.f("ix_ads_user_id_created_at_id"), table_name="ads")
+    op.drop_index(
+        op.f("ix_ads_search_vector"),
+        table_name="ads",
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.drop_index(op.f("ix_ads_published_at_id"), table_name="ads")
+    op.drop_index(op.f("ix_ads_category_published_at_id"), table_name="ads")
     op.drop_table("ads")
     op.drop_table("wind_readings")
     op.drop_table("warning_ports")

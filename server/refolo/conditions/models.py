@@ -1,7 +1,7 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 from enum import StrEnum
 
-from sqlalchemy import ColumnElement, ForeignKey, Index, UniqueConstraint
+from sqlalchemy import ColumnElement, ForeignKey, Index, UniqueConstraint, and_
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from refolo.clock import get_current_time
@@ -18,6 +18,11 @@ class SeaState(StrEnum):
     WAVES = "waves"
 
 
+class ConditionReportStatus(StrEnum):
+    VISIBLE = "visible"
+    HIDDEN = "hidden"
+
+
 class ConditionReport(ModeratedModel):
     __tablename__ = "condition_reports"
     __table_args__ = (
@@ -31,9 +36,17 @@ class ConditionReport(ModeratedModel):
     sea_state: Mapped[SeaState]
     comment: Mapped[str] = mapped_column(default="")
     photo_id: Mapped[str | None] = mapped_column(ForeignKey("media_files.id"), index=True)
+    # A deleted report keeps its row, which still counts towards the limit per spot.
+    deleted_at: Mapped[datetime | None]
 
     photo: Mapped[MediaFile | None] = relationship()
 
+    @property
+    def status(self) -> ConditionReportStatus:
+        if self.moderation_reason is None:
+            return ConditionReportStatus.VISIBLE
+        return ConditionReportStatus.HIDDEN
+
     @classmethod
     def build_lifecycle_filter(cls) -> ColumnElement[bool]:
-        return cls.created_at > get_current_time() - REPORT_LIFETIME
+        return and_(cls.deleted_at.is_(None), cls.created_at > get_current_time() - REPORT_LIFETIME)
