@@ -446,6 +446,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("user_id", "item_type", "item_id", name=op.f("pk_favourites")),
     )
+    op.create_index(op.f("ix_favourites_item_id"), "favourites", ["item_id"], unique=False)
     op.create_table(
         "media_files",
         sa.Column("id", sa.Text(), nullable=False),
@@ -676,13 +677,35 @@ def upgrade() -> None:
         ),
         sa.Column("cover_id", sa.Text(), nullable=True),
         sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "search_vector",
+            postgresql.TSVECTOR(),
+            sa.Computed(
+                "to_tsvector('unaccented', translate(title || ' ' || coalesce(author_name, '') || ' ' || regexp_replace(body_md, '\\]\\([^)]*\\)', ' ', 'g'), '/.-_@:,', '       '))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.ForeignKeyConstraint(
             ["cover_id"], ["media_files.id"], name=op.f("fk_articles_cover_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_articles")),
     )
     op.create_index(
+        op.f("ix_articles_category_published_at_id"),
+        "articles",
+        ["category", "published_at", "id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_articles_published_at_id"), "articles", ["published_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_articles_search_vector"),
+        "articles",
+        ["search_vector"],
+        unique=False,
+        postgresql_using="gin",
     )
     op.create_table(
         "condition_reports",
@@ -762,11 +785,15 @@ def upgrade() -> None:
         sa.Column("pdf_id", sa.Text(), nullable=False),
         sa.Column("cover_id", sa.Text(), nullable=False),
         sa.Column("issue_date", sa.Date(), nullable=False),
+        sa.Column("page_count", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(
             ["cover_id"], ["media_files.id"], name=op.f("fk_editions_cover_id")
         ),
         sa.ForeignKeyConstraint(["pdf_id"], ["media_files.id"], name=op.f("fk_editions_pdf_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_editions")),
+    )
+    op.create_index(
+        op.f("ix_editions_issue_date_id"), "editions", ["issue_date", "id"], unique=False
     )
     op.create_table(
         "messages",
@@ -848,9 +875,13 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_videos")),
     )
+    op.create_index(
+        op.f("ix_videos_published_at_id"), "videos", ["published_at", "id"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_videos_published_at_id"), table_name="videos")
     op.drop_table("videos")
     op.drop_index(
         op.f("ix_thread_memberships_user_id_last_activity_at_thread_id"),
@@ -864,13 +895,16 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_thread_memberships_peer_id"), table_name="thread_memberships")
     op.drop_table("thread_memberships")
     op.drop_table("messages")
+    op.drop_index(op.f("ix_editions_issue_date_id"), table_name="editions")
     op.drop_table("editions")
     op.drop_index(
         op.f("ix_condition_reports_spot_id_created_at_id"), table_name="condition_reports"
     )
     op.drop_index(op.f("ix_condition_reports_photo_id"), table_name="condition_reports")
     op.drop_table("condition_reports")
+    op.drop_index(op.f("ix_articles_search_vector"), table_name="articles", postgresql_using="gin")
     op.drop_index(op.f("ix_articles_published_at_id"), table_name="articles")
+    op.drop_index(op.f("ix_articles_category_published_at_id"), table_name="articles")
     op.drop_table("articles")
     op.drop_index(op.f("ix_ad_photos_media_id"), table_name="ad_photos")
     op.drop_table("ad_photos")
@@ -891,6 +925,7 @@ def downgrade() -> None:
     op.drop_table("moderation_actions")
     op.drop_index(op.f("ix_media_files_user_id"), table_name="media_files")
     op.drop_table("media_files")
+    op.drop_index(op.f("ix_favourites_item_id"), table_name="favourites")
     op.drop_table("favourites")
     op.drop_index(op.f("ix_crew_posts_user_id_created_at_id"), table_name="crew_posts")
     op.drop_index(op.f("ix_crew_posts_owner_status_type_created_at_id"), table_name="crew_posts")

@@ -1,11 +1,15 @@
 from datetime import date, datetime
 from enum import StrEnum
 
-from sqlalchemy import ForeignKey, Index
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy import ForeignKey, Index, and_
+from sqlalchemy.orm import Mapped, foreign, mapped_column, relationship
 
 from refolo.database import Base, CreationTime, PrimaryKey
 from refolo.media.models import MediaFile
+from refolo.text_search import create_search_column
+
+# Indexing link targets would make every illustrated article match "media" and "jpg".
+BODY_WITHOUT_LINK_TARGETS = r"regexp_replace(body_md, '\]\([^)]*\)', ' ', 'g')"
 
 
 class ArticleCategory(StrEnum):
@@ -24,7 +28,11 @@ class FavouriteType(StrEnum):
 
 class Article(Base):
     __tablename__ = "articles"
-    __table_args__ = (Index(None, "published_at", "id"),)
+    __table_args__ = (
+        Index(None, "published_at", "id"),
+        Index(None, "category", "published_at", "id"),
+        Index(None, "search_vector", postgresql_using="gin"),
+    )
 
     id: Mapped[PrimaryKey]
     title: Mapped[str]
@@ -34,12 +42,16 @@ class Article(Base):
     cover_id: Mapped[str | None] = mapped_column(ForeignKey("media_files.id"))
     # NULL is a draft; a future time is a scheduled article.
     published_at: Mapped[datetime | None]
+    search_vector: Mapped[str] = create_search_column(
+        "title", "coalesce(author_name, '')", BODY_WITHOUT_LINK_TARGETS
+    )
 
     cover: Mapped[MediaFile | None] = relationship()
 
 
 class Video(Base):
     __tablename__ = "videos"
+    __table_args__ = (Index(None, "published_at", "id"),)
 
     id: Mapped[PrimaryKey]
     title: Mapped[str]
@@ -54,12 +66,14 @@ class Video(Base):
 
 class Edition(Base):
     __tablename__ = "editions"
+    __table_args__ = (Index(None, "issue_date", "id"),)
 
     id: Mapped[PrimaryKey]
     title: Mapped[str]
     pdf_id: Mapped[str] = mapped_column(ForeignKey("media_files.id"))
     cover_id: Mapped[str] = mapped_column(ForeignKey("media_files.id"))
     issue_date: Mapped[date]
+    page_count: Mapped[int]
 
     pdf: Mapped[MediaFile] = relationship(foreign_keys=[pdf_id])
     cover: Mapped[MediaFile] = relationship(foreign_keys=[cover_id])
@@ -67,6 +81,7 @@ class Edition(Base):
 
 class Favourite(Base):
     __tablename__ = "favourites"
+    __table_args__ = (Index(None, "item_id"),)
 
     user_id: Mapped[str] = mapped_column(
         ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
@@ -74,3 +89,17 @@ class Favourite(Base):
     item_type: Mapped[FavouriteType] = mapped_column(primary_key=True)
     item_id: Mapped[str] = mapped_column(primary_key=True)
     added_at: Mapped[CreationTime]
+
+    # item_id refers to one of two tables, so it has no foreign key.
+    article: Mapped[Article | None] = relationship(
+        primaryjoin=lambda: and_(
+            foreign(Favourite.item_id) == Article.id, Favourite.item_type == FavouriteType.ARTICLE
+        ),
+        viewonly=True,
+    )
+    video: Mapped[Video | None] = relationship(
+        primaryjoin=lambda: and_(
+            foreign(Favourite.item_id) == Video.id, Favourite.item_type == FavouriteType.VIDEO
+        ),
+        viewonly=True,
+    )
