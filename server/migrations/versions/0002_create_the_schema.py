@@ -10,6 +10,14 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "cap_message_states",
+        sa.Column("sender", sa.Text(), nullable=False),
+        sa.Column("identifier", sa.Text(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_withdrawn", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("sender", "identifier", name=op.f("pk_cap_message_states")),
+    )
+    op.create_table(
         "events",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
@@ -55,10 +63,21 @@ def upgrade() -> None:
         ),
         sa.Column("counts", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("message", sa.Text(), nullable=True),
+        sa.Column("content_hash", sa.Text(), nullable=True),
+        sa.Column("warnings_issued_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_import_logs")),
     )
+    op.create_index(
+        op.f("ix_import_logs_content_hash"), "import_logs", ["content_hash"], unique=False
+    )
     op.create_index(op.f("ix_import_logs_created_at"), "import_logs", ["created_at"], unique=False)
+    op.create_index(
+        op.f("ix_import_logs_warnings_issued_at"),
+        "import_logs",
+        ["warnings_issued_at"],
+        unique=False,
+    )
     op.create_table(
         "job_runs",
         sa.Column("name", sa.Text(), nullable=False),
@@ -114,6 +133,7 @@ def upgrade() -> None:
         sa.Column("valid_from", sa.DateTime(timezone=True), nullable=False),
         sa.Column("valid_to", sa.DateTime(timezone=True), nullable=False),
         sa.Column("sender", sa.Text(), nullable=True),
+        sa.Column("message_identifier", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_warnings")),
     )
@@ -124,6 +144,7 @@ def upgrade() -> None:
         sa.Column("time", sa.DateTime(timezone=True), nullable=False),
         sa.Column("speed_kn", sa.Double(), nullable=False),
         sa.Column("dir_deg", sa.Integer(), nullable=True),
+        sa.Column("imported_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["port_id"], ["spots.id"], name=op.f("fk_current_points_port_id"), ondelete="CASCADE"
         ),
@@ -169,6 +190,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("height_m", sa.Double(), nullable=False),
+        sa.Column("imported_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["port_id"], ["spots.id"], name=op.f("fk_tide_events_port_id"), ondelete="CASCADE"
         ),
@@ -958,7 +980,10 @@ def downgrade() -> None:
     op.drop_table("spots")
     op.drop_table("sign_in_codes")
     op.drop_table("job_runs")
+    op.drop_index(op.f("ix_import_logs_warnings_issued_at"), table_name="import_logs")
     op.drop_index(op.f("ix_import_logs_created_at"), table_name="import_logs")
+    op.drop_index(op.f("ix_import_logs_content_hash"), table_name="import_logs")
     op.drop_table("import_logs")
     op.drop_index(op.f("ix_events_start_date_id"), table_name="events")
     op.drop_table("events")
+    op.drop_table("cap_message_states")

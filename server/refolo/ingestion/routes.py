@@ -1,5 +1,5 @@
-"""HTTP routes of the ingestion package."""
+"""The package has no HTTP routes. Its blueprint registers the CLI command."""
 
-from flask import Blueprint
+from refolo.ingestion.commands import blueprint
 
-BLUEPRINTS: list[Blueprint] = []
+BLUEPRINTS = [blueprint]

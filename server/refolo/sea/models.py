@@ -28,6 +28,7 @@ class PortSeriesModel(Base):
         ForeignKey("spots.id", ondelete="CASCADE"), primary_key=True, sort_order=-2
     )
     time: Mapped[datetime] = mapped_column(primary_key=True, sort_order=-1)
+    imported_at: Mapped[CreationTime]
 
 
 class TideEvent(PortSeriesModel):
@@ -65,8 +66,10 @@ class WeatherWarning(Base):
     text_it: Mapped[str | None]
     valid_from: Mapped[datetime]
     valid_to: Mapped[datetime] = mapped_column(index=True)
-    # The CAP sender. NULL for a warning that staff entered.
+    # The CAP message. NULL for a warning from staff or from a JSON record.
     sender: Mapped[str | None]
+    message_identifier: Mapped[str | None]
     created_at: Mapped[CreationTime]
 
+    # Without ports, a CAP warning is for another region and any other is for the whole region.
     ports: Mapped[list[Spot]] = relationship(secondary=warning_ports)

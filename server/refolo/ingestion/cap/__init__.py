@@ -1,0 +1,1 @@
+"""Reads Common Alerting Protocol messages."""

@@ -1,0 +1,110 @@
+"""Parses a tide, current or forecast table as a spreadsheet saves it."""
+
+import csv
+import io
+import re
+from collections.abc import Iterator, Sequence
+from itertools import islice
+
+from refolo.ingestion.context import ImportContext
+from refolo.ingestion.errors import RefusedFileError
+from refolo.ingestion.records import ParsedFile
+from refolo.ingestion.tables.headers import Column, Header, parse_header
+from refolo.ingestion.tables.kinds import add_records, check_record_count, detect_kind
+from refolo.ingestion.tables.rows import Cell, Row
+
+DELIMITERS = ",;\t|"
+MAX_TITLE_ROW_COUNT = 100
+# A note has words in its first cell only, and is not a row that starts with a date or a time.
+NOTE_PATTERN = re.compile(r"(?!.*\d:\d\d\s*$)\D.*", re.DOTALL)
+
+NumberedLine = tuple[int, list[str]]
+
+
+def parse_csv(content: bytes, context: ImportContext) -> ParsedFile:
+    # Values are ASCII, so an undecodable letter in a title or a header is harmless.
+    text = content.decode("utf-8-sig", errors="replace")
+    if "\x00" in text:
+        raise RefusedFileError(
+            "The file is not GRIB, CAP, JSON or UTF-8 text. Save a table as 'CSV UTF-8'."
+        )
+
+    header_texts, lines = find_table(text)
+    rows = list(build_rows(header_texts, lines, context))
+    if not rows:
+        raise RefusedFileError("The table has a header but no rows.")
+    parsed_file = ParsedFile()
+    add_records(parsed_file, context.kind or detect_kind(rows[0]), rows)
+    return parsed_file
+
+
+def read_lines(text: str, delimiter: str) -> Iterator[NumberedLine]:
+    """Yield the row number and the trimmed cells of each row that is not empty."""
+    reader = csv.reader(io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True)
+    try:
+        for row_number, cells in enumerate(reader, start=1):
+            texts = [cell.strip() for cell in cells]
+            if any(texts):
+                yield row_number, texts
+    except csv.Error as error:
+        raise RefusedFileError(f"Row {reader.line_num}: invalid CSV ({error}).") from error
+
+
+def find_table(text: str) -> tuple[list[str], Iterator[NumberedLine]]:
+    """Return the header row and the rows below it, with the delimiter that splits the header."""
+    for delimiter in DELIMITERS:
+        lines = read_lines(text, delimiter)
+        for row_number, texts in islice(lines, MAX_TITLE_ROW_COUNT):
+            headers = [header for header in map(parse_header, texts) if header]
+            columns = {header.column for header in headers}
+            if columns & {Column.DATE, Column.TIME} and columns & {Column.HEIGHT, Column.SPEED}:
+                check_unique_columns(row_number, headers)
+                return texts, lines
+    raise RefusedFileError(
+        "No header row names a date or time column and a height or speed column, such as "
+        "'Date,Time,Type,Height (m)'."
+    )
+
+
+def check_unique_columns(row_number: int, headers: Sequence[Header]) -> None:
+    header_by_column: dict[Column, Header] = {}
+    for header in headers:
+        if header.column in header_by_column:
+            raise RefusedFileError(
+                f"Row {row_number}: {header_by_column[header.column].text!r} and {header.text!r} "
+                f"both name the {header.column}. Remove one column."
+            )
+        header_by_column[header.column] = header
+
+
+def build_rows(
+    header_texts: list[str], lines: Iterator[NumberedLine], context: ImportContext
+) -> Iterator[Row]:
+    headers = [parse_header(text) for text in header_texts]
+    previous_date = None
+    for row_count, (row_number, texts) in enumerate(lines, start=1):
+        check_record_count(row_count)
+        if texts == header_texts or is_note(texts):
+            continue
+        if any(texts[len(headers) :]):
+            raise RefusedFileError(
+                f"Row {row_number}: it has {len(texts)} cells and the header {len(headers)}. "
+                "A number with a decimal comma needs quotes, or semicolons between the cells."
+            )
+
+        padded_texts = texts + [""] * len(headers)
+        cells = {
+            header.column: Cell(header, text)
+            for header, text in zip(headers, padded_texts, strict=False)
+            if header
+        }
+        # Merged cells leave the date on the first row of each day only.
+        if previous_date and Column.TIME in cells and not cells[Column.DATE].text:
+            cells[Column.DATE] = previous_date
+        previous_date = cells.get(Column.DATE)
+        yield Row(f"Row {row_number}", cells, context)
+
+
+def is_note(texts: Sequence[str]) -> bool:
+    is_single_cell = not any(texts[1:])
+    return texts[0].startswith("#") or (is_single_cell and bool(NOTE_PATTERN.fullmatch(texts[0])))

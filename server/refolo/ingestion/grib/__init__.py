@@ -1,0 +1,1 @@
+"""Reads GRIB files. Importing the modules of this package loads ecCodes and NumPy."""

@@ -1,0 +1,1 @@
+"""Writes parsed records to the database."""

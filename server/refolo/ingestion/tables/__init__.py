@@ -1,0 +1,1 @@
+"""Reads tide, current and wind records from CSV rows and JSON objects."""
