@@ -845,6 +845,9 @@ def upgrade() -> None:
             "user_id", "idempotency_key", name=op.f("uq_messages_user_id_idempotency_key")
         ),
     )
+    op.create_index(
+        op.f("ix_messages_user_id_created_at"), "messages", ["user_id", "created_at"], unique=False
+    )
     op.create_table(
         "thread_memberships",
         sa.Column("thread_id", sa.Text(), nullable=False),
@@ -916,6 +919,7 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_thread_memberships_peer_id"), table_name="thread_memberships")
     op.drop_table("thread_memberships")
+    op.drop_index(op.f("ix_messages_user_id_created_at"), table_name="messages")
     op.drop_table("messages")
     op.drop_index(op.f("ix_editions_issue_date_id"), table_name="editions")
     op.drop_table("editions")

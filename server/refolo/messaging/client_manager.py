@@ -3,7 +3,6 @@
 from socketio import Manager, RedisManager
 
 REDIS_CHANNEL = "refolo-sockets"
-REDIS_CONNECT_TIMEOUT_SECONDS = 2
 
 
 class DisconnectingManager(Manager):  # type: ignore[misc]
@@ -21,8 +20,4 @@ class DisconnectingRedisManager(RedisManager, DisconnectingManager):  # type: ig
 def create_client_manager(redis_url: str | None) -> DisconnectingManager:
     if redis_url is None:
         return DisconnectingManager()
-    return DisconnectingRedisManager(
-        redis_url,
-        channel=REDIS_CHANNEL,
-        redis_options={"socket_connect_timeout": REDIS_CONNECT_TIMEOUT_SECONDS},
-    )
+    return DisconnectingRedisManager(redis_url, channel=REDIS_CHANNEL)

@@ -67,7 +67,9 @@ class Message(ModeratedModel):
     __table_args__ = (
         UniqueConstraint("user_id", "idempotency_key"),
         UniqueConstraint("thread_id", "sequence"),
+        Index(None, "user_id", "created_at"),
     )
+    outlives_author = True
 
     thread_id: Mapped[str] = mapped_column(ForeignKey("threads.id", ondelete="CASCADE"))
     # Counts from 1 within the thread, in commit order.

@@ -4,6 +4,7 @@ from refolo.clock import get_current_time
 from refolo.extensions import db
 from refolo.market.models import Ad
 from refolo.messaging.models import Message, SubjectType, Thread, ThreadMembership
+from refolo.moderation.models import Block
 from tests.support.factories import CrewPostFactory
 
 
@@ -41,3 +42,13 @@ def create_message(thread, sender, text="Is it still available?"):
             membership.last_received_sequence = message.sequence
     db.session.commit()
     return message
+
+
+def create_block(blocker, blocked):
+    db.session.add(Block(blocker_id=blocker.id, blocked_id=blocked.id))
+    db.session.commit()
+
+
+def set_user_status(user, status):
+    user.status = status
+    db.session.commit()
