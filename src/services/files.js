@@ -1,1 +1,33 @@
-export {}
+// Downloaded files, kept in a subdirectory of the cache that the OS may clear at any time.
+import ReactNativeBlobUtil from 'react-native-blob-util'
+
+const { fs } = ReactNativeBlobUtil
+
+const getDirectory = () => `${fs.dirs.CacheDir}/downloads`
+const getPath = (fileName) => `${getDirectory()}/${fileName}`
+
+export const getFileUri = (fileName) => `file://${getPath(fileName)}`
+
+export const deleteFile = (fileName) => fs.unlink(getPath(fileName))
+
+/** Resolves to `[{ fileName, byteCount }]`. */
+export async function listFiles() {
+  if (!(await fs.exists(getDirectory()))) return []
+  const entries = await fs.lstat(getDirectory())
+  return entries.map((entry) => ({ fileName: entry.filename, byteCount: Number(entry.size) }))
+}
+
+/**
+ * Writes the response to `fileName` and calls `onProgress(receivedByteCount)`. Rejects on a network
+ * error, a status other than 200 or an aborted `signal`, and may then leave a partial file.
+ */
+export async function downloadFile({ url, fileName, signal, onProgress }) {
+  if (signal.aborted) throw new Error(`The download of ${url} was aborted before it started.`)
+  const task = ReactNativeBlobUtil.config({ path: getPath(fileName) })
+    .fetch('GET', url)
+    .progress((receivedByteCount) => onProgress(receivedByteCount))
+  signal.addEventListener('abort', () => task.cancel())
+
+  const { status } = (await task).info()
+  if (status !== 200) throw new Error(`GET ${url} answered ${status}.`)
+}

@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native'
+
+import { useTheme } from '../../../styles'
+import { Picture } from '../../../ui'
+import { CategoryLabel } from './CategoryLabel'
+import { ContentRow } from './ContentRow'
+
+export function ArticleRow({ article, trailing }) {
+  const { tw } = useTheme()
+  const navigation = useNavigation()
+  return (
+    <ContentRow
+      item={article}
+      overline={<CategoryLabel category={article.category} />}
+      thumbnail={
+        article.thumbUrl && (
+          <Picture url={article.thumbUrl} style={tw`aspect-5/4 rounded-thumbnail`} />
+        )
+      }
+      trailing={trailing}
+      onPress={() => navigation.push('Article', { articleId: article.id })}
+    />
+  )
+}
