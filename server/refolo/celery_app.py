@@ -14,6 +14,7 @@ from refolo.jobs import INTERVAL_BY_JOB_NAME
 PACKAGES_WITH_TASKS = [
     "accounts",
     "alerts",
+    "conditions",
     "crew",
     "ingestion",
     "market",

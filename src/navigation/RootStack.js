@@ -15,7 +15,7 @@ import { Tabs } from './Tabs'
 
 /** Each feature's routes give the screen, its options and its refolo:// path. */
 export const RootStack = createNativeStackNavigator({
-  screenOptions: { headerShown: false },
+  screenOptions: { headerShown: false, orientation: 'portrait' },
   screens: {
     Tabs,
     ...accountRoutes,

@@ -12,7 +12,7 @@ const BUTTON_WIDTH = 48
 const LONG_TITLE_LENGTH = 16
 const ICON_BY_LEADING_BUTTON = { back: 'arrow-left', close: 'close' }
 
-export function Header({ title = '', leadingButton, actions }) {
+export function Header({ title = '', leadingButton, leadingAction, actions }) {
   const { t } = useTranslation()
   const { tw } = useTheme()
   const navigation = useNavigation()
@@ -25,6 +25,7 @@ export function Header({ title = '', leadingButton, actions }) {
       <View style={tw`h-14 flex-row items-center px-1`}>
         {/* As wide as the actions, to centre the title; it yields that space to a long title. */}
         <View style={{ width: isLongTitle ? BUTTON_WIDTH : Math.max(BUTTON_WIDTH, actionsWidth) }}>
+          {leadingAction}
           {leadingButton && (
             <HeaderButton
               icon={ICON_BY_LEADING_BUTTON[leadingButton]}

@@ -13,7 +13,15 @@ import { Header } from './Header'
  * `query` is the screen's main query, whose age the banner shows.
  * Outside the tabs, the content and the footer shrink to stay above the keyboard.
  */
-export function Screen({ title, actions, isModal = false, query, footer, children }) {
+export function Screen({
+  title,
+  leadingAction,
+  actions,
+  isModal = false,
+  query,
+  footer,
+  children
+}) {
   const { tw } = useTheme()
   const insets = useSafeAreaInsets()
   const isTab = useContext(BottomTabBarHeightContext) !== undefined
@@ -27,7 +35,12 @@ export function Screen({ title, actions, isModal = false, query, footer, childre
       keyboardVerticalOffset={-bottomInset}
       style={tw`flex-1 bg-background`}
     >
-      <Header title={title} actions={actions} leadingButton={isTab ? null : stackButton} />
+      <Header
+        title={title}
+        leadingAction={leadingAction}
+        actions={actions}
+        leadingButton={isTab ? null : stackButton}
+      />
       <ConnectionBanner query={query} />
       <View style={tw`flex-1`}>{children}</View>
       {footer && (
