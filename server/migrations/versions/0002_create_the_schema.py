@@ -358,6 +358,45 @@ def upgrade() -> None:
         op.f("ix_ads_user_id_created_at_id"), "ads", ["user_id", "created_at", "id"], unique=False
     )
     op.create_table(
+        "alert_notifications",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.Text(), nullable=False),
+        sa.Column("spot_id", sa.Text(), nullable=False),
+        sa.Column("fired_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reading_time", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("speed_kn", sa.Double(), nullable=False),
+        sa.Column("gust_kn", sa.Double(), nullable=True),
+        sa.Column("dir_deg", sa.Integer(), nullable=True),
+        sa.Column("is_push_pending", sa.Boolean(), nullable=False),
+        sa.Column("is_email_pending", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["spot_id"],
+            ["spots.id"],
+            name=op.f("fk_alert_notifications_spot_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_alert_notifications_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_alert_notifications")),
+    )
+    op.create_index(
+        op.f("ix_alert_notifications_id"),
+        "alert_notifications",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("is_push_pending OR is_email_pending"),
+    )
+    op.create_index(
+        op.f("ix_alert_notifications_user_id_id"),
+        "alert_notifications",
+        ["user_id", "id"],
+        unique=False,
+    )
+    op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("user_id", sa.Text(), nullable=False),
@@ -645,6 +684,8 @@ def upgrade() -> None:
         sa.Column("max_kn", sa.Integer(), nullable=True),
         sa.Column("directions", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("active_days", postgresql.ARRAY(sa.Integer()), nullable=False),
+        sa.Column("from_hour", sa.Integer(), nullable=True),
+        sa.Column("to_hour", sa.Integer(), nullable=True),
         sa.Column("enabled", sa.Boolean(), nullable=False),
         sa.Column("last_fired_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("user_id", sa.Text(), nullable=False),
@@ -961,6 +1002,13 @@ def downgrade() -> None:
     op.drop_table("blocks")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
+    op.drop_index(op.f("ix_alert_notifications_user_id_id"), table_name="alert_notifications")
+    op.drop_index(
+        op.f("ix_alert_notifications_id"),
+        table_name="alert_notifications",
+        postgresql_where=sa.text("is_push_pending OR is_email_pending"),
+    )
+    op.drop_table("alert_notifications")
     op.drop_index(op.f("ix_ads_user_id_created_at_id"), table_name="ads")
     op.drop_index(
         op.f("ix_ads_search_vector"),
