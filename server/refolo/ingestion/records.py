@@ -78,5 +78,7 @@ class ParsedFile:
     forecasts: list[ForecastRecord] = field(default_factory=list)
     warning_by_id: dict[str, WarningRecord] = field(default_factory=dict)
     cap_messages: list[CapMessage] = field(default_factory=list)
+    # The spots that a GRIB file has no values for.
+    uncovered_spot_count: int = 0
     # The time at which the warnings were current, even if there are none.
     warnings_issued_at: datetime | None = None

@@ -73,3 +73,15 @@ class WeatherWarning(Base):
 
     # Without ports, a CAP warning is for another region and any other is for the whole region.
     ports: Mapped[list[Spot]] = relationship(secondary=warning_ports)
+
+    @property
+    def port_ids(self) -> list[str]:
+        return sorted(port.id for port in self.ports)
+
+    @property
+    def default_headline(self) -> str | None:
+        return self.headline_en or self.headline_it
+
+    @property
+    def default_text(self) -> str:
+        return self.text_en or self.text_it or ""

@@ -161,7 +161,8 @@ def build_warnings(alert: Alert, context: ImportContext) -> list[WarningRecord]:
 
 def match_areas(info: Info, context: ImportContext) -> tuple[str, list[str]]:
     """Return the names of the areas that cover a port (all names if none does) and the port ids."""
-    area_names, port_ids = [], set()
+    area_names = []
+    port_ids: set[str] = set()
     for area in info["area"]:
         if ports := find_covered_ports(area, context.ports):
             area_names.append(area["area_desc"])

@@ -29,7 +29,7 @@ class Period(NamedTuple):
 def find_covered_periods(records: Iterable[Sequence[Any]]) -> list[Period]:
     """Each record starts with a spot id and a time."""
     periods: list[Period] = []
-    for spot_id, time in sorted(record[:2] for record in records):
+    for spot_id, time in sorted((record[0], record[1]) for record in records):
         last = periods[-1] if periods else None
         if last and last.spot_id == spot_id and time - last.end <= MAX_GAP_WITHIN_PERIOD:
             periods[-1] = Period(spot_id, last.start, time)

@@ -1,6 +1,7 @@
 """Quantities, their units and their plausible ranges."""
 
 from dataclasses import dataclass
+from typing import Any
 
 from refolo.ingestion.errors import RefusedFileError
 from refolo.ingestion.options import Unit
@@ -51,18 +52,23 @@ class Quantity:
     # False when a value without a unit is in `stored_unit`.
     needs_unit: bool = False
 
-    def convert_value(self, value: float, unit: str) -> float:
-        """Return `value` in the stored unit. Refuses a value outside the plausible range."""
+    def convert_unit(self, value: Any, unit: str) -> Any:
+        """Convert a number or an array to the stored unit."""
         if unit not in self.factor_by_unit:
             unit_names = ", ".join(self.factor_by_unit)
             raise RefusedFileError(f"the unit {unit} is not one of {unit_names}.")
-        converted = (value - FREEZING_POINT_BY_UNIT.get(unit, 0)) * self.factor_by_unit[unit]
+        return (value - FREEZING_POINT_BY_UNIT.get(unit, 0)) * self.factor_by_unit[unit]
+
+    def convert_value(self, value: float, unit: str) -> float:
+        """Return `value` rounded in the stored unit. Refuses a value that is not plausible."""
+        converted: float = round(self.convert_unit(value, unit), self.decimal_count)
         if not self.minimum <= converted <= self.maximum:
-            raise RefusedFileError(
-                f"{value:g} {unit} is outside the range {self.minimum:g} to {self.maximum:g} "
-                f"{self.stored_unit}."
-            )
-        return round(converted, self.decimal_count)
+            raise RefusedFileError(self.describe_range_error(value, unit))
+        return converted
+
+    def describe_range_error(self, value: float, unit: str) -> str:
+        valid_range = f"{self.minimum:g} to {self.maximum:g} {self.stored_unit}"
+        return f"{value:g} {unit} is outside the range {valid_range}."
 
 
 TIDE_HEIGHT = Quantity(Unit.METRES, METRES_PER_UNIT, -10, 20, 3, needs_unit=True)
