@@ -2,9 +2,11 @@
 
 import shutil
 import sys
+from datetime import datetime
 
 import click
 import psycopg
+import time_machine
 from flask import Flask, current_app
 from flask.cli import with_appcontext
 from flask_migrate import upgrade
@@ -14,6 +16,7 @@ from psycopg.sql import SQL, Identifier
 from dev.server.environment import DATA_DIRECTORY
 from dev.server.seed import seed_database
 from dev.server.simulator import run_simulator
+from refolo.clock import get_current_time
 from refolo.context import get_config
 
 
@@ -47,10 +50,12 @@ def prepare_database(reset: bool) -> None:
 
 @click.command("run-job")
 @click.argument("job_name")
+@click.option("--at", "run_time", type=datetime.fromisoformat, help="The job's clock (ISO 8601).")
 @with_appcontext
-def run_job(job_name: str) -> None:
+def run_job(job_name: str, run_time: datetime | None) -> None:
     """Run the periodic job JOB_NAME once, in this process."""
-    current_app.extensions["celery"].tasks[job_name]()
+    with time_machine.travel(run_time or get_current_time()):
+        current_app.extensions["celery"].tasks[job_name]()
 
 
 def register_commands(app: Flask) -> None:
