@@ -8,8 +8,9 @@ import { useFeedback } from './overlays/FeedbackProvider'
 const MemberGateContext = createContext(null)
 
 /**
- * Every write in the app starts with `runAsMember(action)`. A member's action runs at once.
+ * Every write starts with `runAsMember(action, onCancel)`. A member's action runs at once.
  * A visitor's action waits for the sign-in screen, which collects it with `takePendingAction()`.
+ * The optional `onCancel` is called instead when the phone is offline or sign-in is abandoned.
  */
 export const useMemberGate = () => useContext(MemberGateContext)
 
@@ -17,25 +18,30 @@ export function MemberGate({ children }) {
   const { t } = useTranslation()
   const store = useStore()
   const { showMessage } = useFeedback()
-  const pendingActionRef = useRef(undefined)
+  const pendingRef = useRef({})
 
-  const gate = useMemo(
-    () => ({
-      runAsMember(action) {
-        if (!selectIsOnline(store.getState())) return showMessage(t('states.actionOffline'))
+  const gate = useMemo(() => {
+    function takePending() {
+      const pending = pendingRef.current
+      pendingRef.current = {}
+      return pending
+    }
+
+    return {
+      runAsMember(action, onCancel) {
+        if (!selectIsOnline(store.getState())) {
+          showMessage(t('states.actionOffline'))
+          return onCancel?.()
+        }
         if (selectIsMember(store.getState())) return action?.()
-        pendingActionRef.current = action
+        pendingRef.current = { action, onCancel }
         store.dispatch(signInRequested())
         return undefined
       },
-      takePendingAction() {
-        const action = pendingActionRef.current
-        pendingActionRef.current = undefined
-        return action
-      }
-    }),
-    [store, showMessage, t]
-  )
+      takePendingAction: () => takePending().action,
+      cancelPendingAction: () => takePending().onCancel?.()
+    }
+  }, [store, showMessage, t])
 
   return <MemberGateContext value={gate}>{children}</MemberGateContext>
 }

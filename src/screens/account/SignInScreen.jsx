@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native'
+import { useEffect, useEffectEvent, useState } from 'react'
+import { useSelector } from 'react-redux'
+
+import { selectIsMember, selectUser } from '../../store'
+import { useMemberGate } from '../../ui'
+import { CodeStep } from './components/CodeStep'
+import { EmailStep } from './components/EmailStep'
+import { ProfileStep } from './components/ProfileStep'
+
+/** Closes the screen and resumes the visitor's action once they are a member. */
+function useResumeAfterSignIn() {
+  const navigation = useNavigation()
+  const isMember = useSelector(selectIsMember)
+  const { takePendingAction, cancelPendingAction } = useMemberGate()
+
+  const resumeAction = useEffectEvent(() => {
+    const action = takePendingAction()
+    navigation.goBack()
+    action?.()
+  })
+
+  useEffect(() => {
+    if (isMember) resumeAction()
+  }, [isMember])
+
+  useEffect(
+    () => navigation.addListener('beforeRemove', cancelPendingAction),
+    [navigation, cancelPendingAction]
+  )
+}
+
+export function SignInScreen() {
+  const user = useSelector(selectUser)
+  const [email, setEmail] = useState('')
+  const [isCodeSent, setIsCodeSent] = useState(false)
+  useResumeAfterSignIn()
+
+  function handleCodeSent(sentEmail) {
+    setEmail(sentEmail)
+    setIsCodeSent(true)
+  }
+
+  if (user && !user.isProfileComplete) return <ProfileStep onSignOut={() => setIsCodeSent(false)} />
+  if (isCodeSent) return <CodeStep email={email} onChangeEmail={() => setIsCodeSent(false)} />
+  return <EmailStep initialEmail={email} onCodeSent={handleCodeSent} />
+}

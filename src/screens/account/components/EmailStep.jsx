@@ -1,0 +1,63 @@
+import { useForm } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+
+import { api, INPUT_LIMITS } from '../../../store'
+import { Button, Notice, TextField, useFormat } from '../../../ui'
+import { useOpenLink } from '../useOpenLink'
+import { SignInStep } from './SignInStep'
+
+const { pattern, maxLength } = INPUT_LIMITS.CodeRequestInput.email
+const isValidEmail = (email) => email.length <= maxLength && new RegExp(pattern).test(email)
+
+export function EmailStep({ initialEmail, onCodeSent }) {
+  const { t } = useTranslation()
+  const { formatError, language } = useFormat()
+  const { openPublicPage } = useOpenLink()
+  const { control, handleSubmit } = useForm({
+    mode: 'onTouched',
+    defaultValues: { email: initialEmail }
+  })
+  const [requestCode, { isLoading, error }] = api.endpoints.requestCode.useMutation()
+
+  const handleSend = handleSubmit(async (values) => {
+    if (isLoading) return
+    const email = values.email.trim()
+    const result = await requestCode({ codeRequestInput: { email, language } })
+    if (!result.error) onCodeSent(email)
+  })
+
+  return (
+    <SignInStep
+      icon="sail-boat"
+      title={t('account.signIn.emailTitle')}
+      message={t('account.signIn.emailMessage')}
+      button={{
+        label: t(error ? 'common.retry' : 'account.signIn.sendCode'),
+        isLoading,
+        onPress: handleSend
+      }}
+    >
+      <TextField
+        control={control}
+        name="email"
+        label={t('account.email')}
+        hint={t('account.signIn.emailHint')}
+        validate={(text) => isValidEmail(text.trim()) || t('account.signIn.invalidEmail')}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus
+        enterKeyHint="send"
+        onSubmitEditing={handleSend}
+      />
+      {error && <Notice tone="error" message={formatError(error)} />}
+      <Button
+        variant="text"
+        role="link"
+        label={t('account.about.privacy')}
+        onPress={() => openPublicPage('privacy')}
+      />
+    </SignInStep>
+  )
+}

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useSelector } from 'react-redux'
+
+import { selectIsOnline } from '../../../store'
+import { useTheme } from '../../../styles'
+import { Button, FormScrollView, Icon, Screen, Text } from '../../../ui'
+
+/** The frame of one sign-in step. `button` holds the props of its main Button. */
+export function SignInStep({ icon, title, message, button, children }) {
+  const { t } = useTranslation()
+  const { tw } = useTheme()
+  const isOnline = useSelector(selectIsOnline)
+  return (
+    <Screen
+      isModal
+      title={t('common.signIn')}
+      footer={<Button {...button} disabled={button.disabled || !isOnline} />}
+    >
+      <FormScrollView>
+        <View style={tw`items-center gap-2 pb-2 pt-3`}>
+          <View style={tw`h-18 w-18 items-center justify-center rounded-full bg-primary-container`}>
+            <Icon name={icon} size={36} color="onPrimaryContainer" />
+          </View>
+          <Text variant="headline" role="heading" style={tw`pt-1 text-center`}>
+            {title}
+          </Text>
+          <Text color="textMuted" style={tw`text-center`}>
+            {message}
+          </Text>
+        </View>
+        {children}
+      </FormScrollView>
+    </Screen>
+  )
+}
