@@ -7,11 +7,13 @@ import {
   selectUnsyncedPreferences
 } from './preferencesSlice'
 
+jest.mock('react-native-localize', () => ({ findBestLanguageTag: () => ({ languageTag: 'it' }) }))
+
 const MEMBER = {
   id: 'member1',
   isProfileComplete: true,
   units: 'kn',
-  language: 'it',
+  language: 'en',
   appearance: 'system',
   homeSpotId: null,
   notificationsEnabled: true,
@@ -31,7 +33,7 @@ it("gives a new account the phone's preferences, without the consent to e-mail",
 
   expect(selectUnsyncedPreferences(state)).toEqual({
     units: 'kmh',
-    language: 'en',
+    language: 'it',
     appearance: 'system',
     homeSpotId: 'gallico',
     notificationsEnabled: true

@@ -32,19 +32,6 @@
   }
 }
 
-@font-face {
-  font-family: 'Roboto';
-  src: url('Roboto-Regular.ttf');
-  font-display: swap;
-}
-
-@font-face {
-  font-family: 'Roboto Slab';
-  font-weight: 700;
-  src: url('RobotoSlab-Bold.ttf');
-  font-display: swap;
-}
-
 * {
   box-sizing: border-box;
 }

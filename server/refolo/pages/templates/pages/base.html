@@ -12,6 +12,7 @@
     <meta name="theme-color" content="#06465A" />
     <title>{% block title %}{% endblock %} · Refolo</title>
     <link rel="icon" href="{{ url_for('pages.static', filename='logo.svg') }}" />
+    <link rel="stylesheet" href="{{ url_for('pages.static', filename='fonts.css') }}" />
     <link rel="stylesheet" href="{{ url_for('pages.static', filename='pages.css') }}" />
     {% block head %}{% endblock %}
   </head>
