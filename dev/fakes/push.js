@@ -15,7 +15,7 @@ export async function requestPermission() {
 }
 
 export async function register() {
-  return token
+  return permission === 'denied' ? null : token
 }
 
 export function onMessage(handler) {

@@ -1,5 +1,12 @@
-export const alertsRoutes = {}
+import { MODAL_OPTIONS } from '../../ui'
+import { AlertEditorScreen } from './AlertEditorScreen'
+import { AlertsScreen } from './AlertsScreen'
 
-export const PushListener = () => null
+export { PushListener } from './PushListener'
+export { useAlertCount } from './useAlerts'
+export { usePushStatus } from './usePushStatus'
 
-export const useAlertCount = () => undefined
+export const alertsRoutes = {
+  Alerts: { screen: AlertsScreen, linking: 'alerts' },
+  AlertEditor: { screen: AlertEditorScreen, linking: 'alerts/edit', options: MODAL_OPTIONS }
+}
