@@ -1,5 +1,10 @@
+import { EventScreen } from './EventScreen'
+import { MySeasonScreen } from './MySeasonScreen'
+
 export { ScheduleScreen } from './ScheduleScreen'
+export { useSeasonCount } from './useSeason'
 
-export const scheduleRoutes = {}
-
-export const useSeasonCount = () => undefined
+export const scheduleRoutes = {
+  Event: { screen: EventScreen, linking: 'events/:eventId' },
+  MySeason: { screen: MySeasonScreen, linking: 'my-season' }
+}
