@@ -1,5 +1,13 @@
-export const marketRoutes = {}
+import { MODAL_OPTIONS } from '../../ui'
+import { AdEditorScreen } from './AdEditorScreen'
+import { AdScreen } from './AdScreen'
+import { MyAdsScreen } from './MyAdsScreen'
 
-export const MarketPane = () => null
+export { MarketPane } from './MarketPane'
+export { useMyAdCount } from './useMyAdCount'
 
-export const useMyAdCount = () => undefined
+export const marketRoutes = {
+  Ad: { screen: AdScreen, linking: 'ads/:adId', getId: ({ params }) => params.adId },
+  AdEditor: { screen: AdEditorScreen, linking: 'ad-editor/:adId?', options: MODAL_OPTIONS },
+  MyAds: { screen: MyAdsScreen, linking: 'my-ads' }
+}

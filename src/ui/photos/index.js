@@ -1,1 +1,5 @@
-export {}
+export * from './PhotoField'
+export * from './PhotoGallery'
+export * from './PhotoUploadHint'
+export * from './PhotoViewer'
+export * from './usePhotoUploads'

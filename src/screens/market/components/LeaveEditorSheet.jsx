@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next'
+
+import { OptionSheet } from '../../../ui'
+
+/** Calls `onSelect` with 'keep' or 'discard'. */
+export function LeaveEditorSheet(sheetProps) {
+  const { t } = useTranslation()
+  const options = [
+    {
+      value: 'keep',
+      icon: 'history',
+      label: t('market.editor.finishLater'),
+      description: t('market.editor.finishLaterHint')
+    },
+    { value: 'discard', icon: 'trash-can-outline', label: t('form.discard'), isDestructive: true }
+  ]
+  return <OptionSheet title={t('market.editor.leaveTitle')} options={options} {...sheetProps} />
+}
