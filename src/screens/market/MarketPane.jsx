@@ -4,18 +4,10 @@ import { View } from 'react-native'
 
 import { api, INPUT_LIMITS, OFFLINE_POLICY, usePagedQuery } from '../../store'
 import { useTheme } from '../../styles'
-import {
-  ChipGroup,
-  EmptyState,
-  FLOATING_BUTTON_CLEARANCE,
-  OfflineHint,
-  QueryList,
-  SearchField
-} from '../../ui'
+import { ChipGroup, SearchField } from '../../ui'
 import { AdCard } from './components/AdCard'
 import { AdGridSkeleton } from './components/AdGridSkeleton'
-import { PostAdButton } from './components/PostAdButton'
-import { useOpenAd } from './useOpenAd'
+import { AdList } from './components/AdList'
 
 export function MarketPane() {
   const { t } = useTranslation()
@@ -27,7 +19,6 @@ export function MarketPane() {
     { q: searchText || undefined, category },
     { offline: searchText ? OFFLINE_POLICY.none : OFFLINE_POLICY.private }
   )
-  const openAd = useOpenAd(query)
 
   const categoryOptions = [
     { value: undefined, label: t('common.all') },
@@ -36,22 +27,23 @@ export function MarketPane() {
       label: t(`market.categories.${value}`)
     }))
   ]
-  const emptyState =
-    searchText || category ? (
-      <EmptyState
-        icon="magnify"
-        title={searchText ? t('market.noMatches', { searchText }) : t('market.emptyCategory')}
-        message={t(searchText ? 'market.noMatchesMessage' : 'market.emptyCategoryMessage')}
-        action={
-          category && {
-            label: t('market.showAllCategories'),
-            onPress: () => setCategory(undefined)
-          }
+
+  function getEmptyState() {
+    if (searchText) {
+      return {
+        icon: 'magnify',
+        title: t('market.noMatches', { searchText }),
+        message: t('market.noMatchesMessage'),
+        action: category && {
+          label: t('market.showAllCategories'),
+          onPress: () => setCategory(undefined)
         }
-      />
-    ) : (
-      <EmptyState icon="tag-outline" title={t('market.empty')} message={t('market.emptyMessage')} />
-    )
+      }
+    }
+    return category
+      ? { title: t('market.emptyCategory'), message: t('market.emptyCategoryMessage') }
+      : { title: t('market.empty'), message: t('market.emptyMessage') }
+  }
 
   return (
     <View style={tw`flex-1`}>
@@ -66,18 +58,16 @@ export function MarketPane() {
         value={category}
         onChange={setCategory}
       />
-      <OfflineHint style={tw`px-4 pb-2`} />
-      <QueryList
+      <AdList
         // Another filter starts at the top of its list.
         key={`${category}:${searchText}`}
         query={query}
-        skeleton={<AdGridSkeleton />}
-        empty={<View style={tw`grow pb-12`}>{emptyState}</View>}
+        ItemComponent={AdCard}
         numColumns={2}
-        contentContainerStyle={{ ...tw`px-2.5`, paddingBottom: FLOATING_BUTTON_CLEARANCE }}
-        renderItem={({ item }) => <AdCard ad={item} onPress={() => openAd(item)} />}
+        contentStyle={tw`px-2.5`}
+        skeleton={<AdGridSkeleton />}
+        empty={getEmptyState()}
       />
-      <PostAdButton />
     </View>
   )
 }
