@@ -1,3 +1,4 @@
+import * as realtime from '../../src/services/realtime'
 import * as config from './config'
 import * as crashReporter from './crashReporter'
 import * as datePicker from './datePicker'
@@ -12,7 +13,7 @@ import * as sharing from './sharing'
 import * as splashScreen from './splashScreen'
 import * as video from './video'
 
-/** Stand-ins with the same exports as the adapters in src/services. */
+/** Stand-ins for the adapters in src/services. The real `realtime` also runs in a browser. */
 export const fakeServices = {
   config,
   crashReporter,
@@ -24,6 +25,7 @@ export const fakeServices = {
   pdf,
   photos,
   push,
+  realtime,
   sharing,
   splashScreen,
   video

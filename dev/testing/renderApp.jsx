@@ -5,6 +5,7 @@ import { Linking } from 'react-native'
 
 import { App } from '../../src/App'
 import { fakeServices } from '../fakes'
+import { createRealtime } from '../fakes/realtime'
 import { mockServer } from './mockServer'
 
 export const TEST_MEMBER = {
@@ -40,7 +41,7 @@ export async function setOnline(isConnected) {
  * `user` signs that user in. Returns the result of `mockServer(routes)`.
  */
 export async function renderApp({ path, routes, user, preferences, services } = {}) {
-  const server = mockServer({ ...(user && { 'GET /me': user }), ...routes })
+  const server = mockServer({ ...(user && { 'GET /me': { ...user, ...preferences } }), ...routes })
   if (preferences) await storeSlice('preferences', preferences)
   if (user) {
     await storeSlice('session', { user })
@@ -49,7 +50,9 @@ export async function renderApp({ path, routes, user, preferences, services } = 
   Linking.getInitialURL.mockResolvedValue(path ? `refolo://${path}` : null)
   const splashScreen = { hideSplashScreen: jest.fn() }
 
-  render(<App services={{ ...fakeServices, splashScreen, ...services }} />)
+  render(
+    <App services={{ ...fakeServices, splashScreen, realtime: createRealtime(), ...services }} />
+  )
   await waitFor(() => expect(splashScreen.hideSplashScreen).toHaveBeenCalled())
   await advanceTime(100)
   return server

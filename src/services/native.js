@@ -8,6 +8,7 @@ import * as maps from './maps'
 import * as pdf from './pdf'
 import * as photos from './photos'
 import * as push from './push'
+import * as realtime from './realtime'
 import * as sharing from './sharing'
 import * as splashScreen from './splashScreen'
 import * as video from './video'
@@ -24,6 +25,7 @@ export const nativeServices = {
   pdf,
   photos,
   push,
+  realtime,
   sharing,
   splashScreen,
   video

@@ -1,5 +1,17 @@
-export const crewRoutes = {}
+import { MODAL_OPTIONS } from '../../ui'
+import { CrewPostEditorScreen } from './CrewPostEditorScreen'
+import { CrewPostScreen } from './CrewPostScreen'
+import { MyCrewPostsScreen } from './MyCrewPostsScreen'
 
-export const CrewPane = () => null
+export { CrewPane } from './CrewPane'
+export { useMyCrewPostCount } from './useMyCrewPostCount'
 
-export const useMyCrewPostCount = () => undefined
+export const crewRoutes = {
+  CrewPost: { screen: CrewPostScreen, linking: 'crew-posts/:postId' },
+  CrewPostEditor: {
+    screen: CrewPostEditorScreen,
+    linking: 'crew-post-editor',
+    options: MODAL_OPTIONS
+  },
+  MyCrewPosts: { screen: MyCrewPostsScreen, linking: 'my-crew-posts' }
+}

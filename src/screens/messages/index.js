@@ -1,7 +1,11 @@
-export const messagesRoutes = {}
+import { ConversationScreen } from './ConversationScreen'
+import { ThreadsScreen } from './ThreadsScreen'
 
-export const MessagingProvider = ({ children }) => children
+export { MessagingProvider } from './MessagingProvider'
+export { useContactPoster } from './useContactPoster'
+export { useUnreadCount } from './useUnreadCount'
 
-export const useUnreadCount = () => 0
-
-export const useContactPoster = () => () => {}
+export const messagesRoutes = {
+  Threads: { screen: ThreadsScreen, linking: 'threads' },
+  Conversation: { screen: ConversationScreen, linking: 'threads/:threadId' }
+}
