@@ -1,0 +1,69 @@
+// Enhances every form marked `data-editor`: upload progress, errors in place, unsaved changes.
+
+import { postForm, readFailure } from './requests.js'
+
+function showErrors(form, { page, message }) {
+  for (const errorElement of form.querySelectorAll('.field-error[id]')) {
+    errorElement.textContent = page.getElementById(errorElement.id)?.textContent ?? ''
+    const control = form.querySelector(`[aria-describedby~="${errorElement.id}"]`)
+    control.setAttribute('aria-invalid', String(errorElement.textContent !== ''))
+  }
+  const summary = form.querySelector('#form-error')
+  summary.textContent = message
+  const firstInvalidControl = form.querySelector('[aria-invalid=true]')
+  const focusTarget = firstInvalidControl ?? summary
+  focusTarget.scrollIntoView({ block: 'center' })
+  focusTarget.focus()
+}
+
+function enhanceEditorForm(form) {
+  const saveButton = form.querySelector('.form-actions button')
+  const progressBar = form.querySelector('.form-actions progress')
+  let hasUnsavedChanges = false
+
+  form.addEventListener('input', () => {
+    hasUnsavedChanges = true
+  })
+  window.addEventListener('beforeunload', (event) => {
+    if (hasUnsavedChanges) event.preventDefault()
+  })
+  form.addEventListener('submit', async (event) => {
+    event.preventDefault()
+    saveButton.disabled = true
+    progressBar.hidden = false
+    const request = await postForm(form.action, new FormData(form), ({ loaded, total }) => {
+      progressBar.value = loaded / total
+    })
+    if (request.status === 204) {
+      hasUnsavedChanges = false
+      window.location.assign(request.getResponseHeader('Location'))
+      return
+    }
+    saveButton.disabled = false
+    progressBar.hidden = true
+    showErrors(form, readFailure(request))
+  })
+}
+
+function enhanceFileInput(input) {
+  input.addEventListener('change', () => {
+    const [file] = input.files
+    const isTooLarge = file?.size > Number(input.dataset.maxBytes)
+    input.setCustomValidity(isTooLarge ? input.dataset.sizeMessage : '')
+    input.reportValidity()
+
+    const preview = document.getElementById(`${input.id}-preview`)
+    if (preview && file) {
+      preview.src = URL.createObjectURL(file)
+      preview.hidden = false
+    }
+  })
+}
+
+document.querySelectorAll('form[data-editor]').forEach(enhanceEditorForm)
+document.querySelectorAll('form[data-editor] [data-max-bytes]').forEach(enhanceFileInput)
+
+// A page restored from the back-forward cache would keep its save button disabled.
+window.addEventListener('pageshow', (event) => {
+  if (event.persisted) window.location.reload()
+})

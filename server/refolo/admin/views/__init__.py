@@ -1,0 +1,1 @@
+"""One Flask-Admin view per section of the back office."""
