@@ -7,16 +7,29 @@ import { DirectionArrow } from './DirectionArrow'
 import { useFormat } from './hooks/useFormat'
 import { Text } from './Text'
 
-/** A wind speed in the user's unit, on its band's colour, with a downwind arrow. */
-export function WindPill({ speedKn, dirDeg, isOutdated = false, style, testID }) {
+/**
+ * A wind speed in the user's unit, on its band's colour, with a downwind arrow. A reading is round;
+ * a forecast is a square cell with a whole number. A null `speedKn` shows a grey dash.
+ */
+export function WindPill({
+  speedKn,
+  dirDeg,
+  isOutdated = false,
+  isForecast = false,
+  maxFontSizeMultiplier = 1.3,
+  style,
+  testID
+}) {
   const { tw } = useTheme()
   const { formatSpeedValue } = useFormat()
-  const bandColors = WIND_BAND_COLORS[isOutdated ? 'outdated' : getWindBand(speedKn)]
+  const band = getWindBand(isForecast ? Math.round(speedKn) : speedKn)
+  const bandColors = WIND_BAND_COLORS[isOutdated || speedKn == null ? 'outdated' : band]
   return (
     <View
       testID={testID}
       style={[
-        tw`min-w-13 flex-row items-center justify-center gap-1 rounded-full px-2 py-0.5`,
+        tw`min-w-13 flex-row items-center justify-center gap-1 px-2 py-0.5`,
+        isForecast ? tw`rounded-md` : tw`rounded-full`,
         { backgroundColor: bandColors.fill },
         style
       ]}
@@ -26,10 +39,10 @@ export function WindPill({ speedKn, dirDeg, isOutdated = false, style, testID })
       )}
       <Text
         variant="number"
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={[tw`text-[16px]`, { color: bandColors.text }]}
       >
-        {formatSpeedValue(speedKn)}
+        {formatSpeedValue(speedKn, isForecast ? 0 : 1)}
       </Text>
     </View>
   )

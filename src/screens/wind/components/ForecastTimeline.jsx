@@ -1,0 +1,96 @@
+import { memo, useMemo, useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, View } from 'react-native'
+import { useReducedMotion } from 'react-native-reanimated'
+
+import { useTheme } from '../../../styles'
+import { isDaylight } from '../../../tools/daylight'
+import { groupPointsByDay } from '../../../tools/forecast'
+import { createSpeedAxis } from '../../../tools/windChart'
+import { SegmentedControl, useFormat } from '../../../ui'
+import { CurveKey } from './CurveKey'
+import { DaylightLabel } from './DaylightLabel'
+import { ForecastDay } from './ForecastDay'
+import { ForecastRowNames } from './ForecastRowNames'
+import { CHART_HEIGHT, COLUMN_WIDTH, OPTIONAL_ROWS } from './forecastTableLayout'
+import { useWindText } from './useWindText'
+
+function buildTable(points, position, unit, timeZone) {
+  const columns = points.map((point, index) => ({
+    ...point,
+    x: (index + 0.5) * COLUMN_WIDTH,
+    isNight: !isDaylight(point.time, position)
+  }))
+  return {
+    columns,
+    days: groupPointsByDay(columns, timeZone),
+    axis: createSpeedAxis(points, unit, CHART_HEIGHT),
+    optionalRows: OPTIONAL_ROWS.filter(({ field }) => points.some((point) => point[field] != null))
+  }
+}
+
+/** A later day opens an hour before its sunrise. */
+function getOpeningColumnIndex(day) {
+  if (day.startIndex === 0) return 0
+  return day.startIndex + Math.max(0, day.points.findIndex((point) => !point.isNight) - 1)
+}
+
+/** The hourly chart and table in one horizontal scroll, with tabs that follow it and jump in it. */
+export const ForecastTimeline = memo(function ForecastTimeline({ points, lat, lon }) {
+  const { t } = useTranslation()
+  const { tw } = useTheme()
+  const { unit, timeZone } = useFormat()
+  const { formatDayTab } = useWindText()
+  const isMotionReduced = useReducedMotion()
+  const scrollRef = useRef(null)
+  const [selectedDate, setSelectedDate] = useState(null)
+  const table = useMemo(
+    () => buildTable(points, { lat, lon }, unit, timeZone),
+    [points, lat, lon, unit, timeZone]
+  )
+  const { days } = table
+  const selectedDay = days.find((day) => day.date === selectedDate) ?? days[0]
+
+  function handleDayChange(date) {
+    const x = getOpeningColumnIndex(days.find((day) => day.date === date)) * COLUMN_WIDTH
+    setSelectedDate(date)
+    scrollRef.current.scrollTo({ x, animated: !isMotionReduced })
+  }
+
+  // Scroll progress selects the day, so a short first or last day is reachable too.
+  function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
+    const progress = contentOffset.x / (contentSize.width - layoutMeasurement.width)
+    const columnIndex = Math.round(progress * (points.length - 1))
+    setSelectedDate(days.findLast((day) => day.startIndex <= columnIndex)?.date)
+  }
+
+  return (
+    <View style={tw`gap-2`}>
+      <SegmentedControl
+        options={days.map(({ date }) => ({ value: date, label: formatDayTab(date) }))}
+        value={selectedDay.date}
+        onChange={handleDayChange}
+      />
+      <View style={tw`-mx-4 flex-row`}>
+        <ForecastRowNames axis={table.axis} optionalRows={table.optionalRows} />
+        <ScrollView
+          ref={scrollRef}
+          testID="forecast-scroll"
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          scrollEventThrottle={50}
+          onScroll={handleScroll}
+        >
+          {days.map((day) => (
+            <ForecastDay key={day.date} day={day} table={table} />
+          ))}
+        </ScrollView>
+      </View>
+      <View style={tw`flex-row flex-wrap items-center gap-x-3`}>
+        <CurveKey label={t('wind.forecast.mean')} />
+        <CurveKey isGust label={t('wind.forecast.gusts')} />
+        <DaylightLabel date={selectedDay.date} lat={lat} lon={lon} />
+      </View>
+    </View>
+  )
+})

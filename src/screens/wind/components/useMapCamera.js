@@ -1,0 +1,47 @@
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react'
+import { useReducedMotion } from 'react-native-reanimated'
+
+import { createRegion, fitRegion } from '../../../tools/mapProjection'
+
+export const MAP_PADDING = 44
+const ANIMATION_DURATION_MS = 350
+// Native maps report a slightly different span after every pan.
+const SCALE_TOLERANCE = 0.005
+const OVERVIEW_TOLERANCE = 0.05
+
+const areClose = (first, second, tolerance) => Math.abs(first / second - 1) < tolerance
+
+/** Tracks the map's `scale`. The map opens on all `sites`, and refits them until the user zooms. */
+export function useMapCamera(sites, viewport) {
+  const mapRef = useRef(null)
+  const isMotionReduced = useReducedMotion()
+  const overviewRegion = useMemo(() => fitRegion(sites, viewport, MAP_PADDING), [sites, viewport])
+  const overviewScale = viewport.width / overviewRegion.longitudeDelta
+  const [scale, setScale] = useState(overviewScale)
+  const fittedScaleRef = useRef(overviewScale)
+
+  const showRegion = (region) =>
+    mapRef.current?.animateToRegion(region, isMotionReduced ? 1 : ANIMATION_DURATION_MS)
+
+  const refitOverview = useEffectEvent(() => {
+    if (areClose(scale, fittedScaleRef.current, OVERVIEW_TOLERANCE)) showRegion(overviewRegion)
+    fittedScaleRef.current = overviewScale
+  })
+  useEffect(() => refitOverview(), [overviewRegion])
+
+  function handleRegionChange(region) {
+    const nextScale = viewport.width / region.longitudeDelta
+    setScale((current) => (areClose(nextScale, current, SCALE_TOLERANCE) ? current : nextScale))
+  }
+
+  return {
+    mapRef,
+    overviewRegion,
+    overviewScale,
+    scale,
+    handleRegionChange,
+    showOverview: () => showRegion(overviewRegion),
+    showCoordinate: (center, nextScale) => showRegion(createRegion(center, nextScale, viewport)),
+    isZoomed: !areClose(scale, overviewScale, OVERVIEW_TOLERANCE)
+  }
+}
