@@ -46,6 +46,7 @@ def accept_console_upload(station: Station, parameters: Mapping[str, str]) -> Re
 
 @console_blueprint.get(WUNDERGROUND_PATH)
 @console_blueprint.get(f"{WUNDERGROUND_PATH}<path:path_suffix>")
+@console_blueprint.get(f"{WUNDERGROUND_PATH}/<path:path_suffix>")
 def upload_wunderground(extension: str, path_suffix: str = "") -> Response:
     parameters = read_parameters(path_suffix)
     if not parameters.get("ID") or not parameters.get("PASSWORD"):
