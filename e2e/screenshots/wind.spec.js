@@ -52,6 +52,7 @@ test('spot: live, a later day, history and offline', async ({ page, context }) =
     .evaluate((title) => title.scrollIntoView({ block: 'center' }))
   await saveScreenshot(page, 'wind-spot-history')
 
+  await page.getByRole('switch').click()
   await context.setOffline(true)
   await saveScreenshot(page, 'wind-spot-offline')
 })

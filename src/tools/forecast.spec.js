@@ -1,3 +1,4 @@
+import { TEST_TIME_ZONE } from '../../dev/testing/timeZone'
 import { HOUR_MS } from './dates'
 import { findPeakPoint, getSeriesPoint, groupPointsByDay, listForecastHours } from './forecast'
 
@@ -30,7 +31,7 @@ it('lists no hours once a saved forecast has run out', () => {
 it('gives 26 October 2025 its 25 hours', () => {
   const points = Array.from({ length: 30 }, (_, index) => ({ time: getHour(index) }))
 
-  const days = groupPointsByDay(points, 'Europe/Rome')
+  const days = groupPointsByDay(points, TEST_TIME_ZONE)
 
   expect(days.map((day) => [day.date, day.startIndex, day.points.length])).toEqual([
     ['2025-10-25', 0, 2],

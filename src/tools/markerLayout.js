@@ -2,9 +2,10 @@
 import { getBoundingBox } from './mapProjection'
 
 export const DOT_SIZE = 10
-const CLEARANCES = [0, 10, 22, 36, 52, 70]
+const CLEARANCES = [0, 10, 22, 36, 52]
 const DIRECTION_COUNT = 24
 const BOX_GAP = 1
+const MAX_PASS_COUNT = 4
 
 export function areBoxesOverlapping(first, second) {
   return (
@@ -70,20 +71,72 @@ function createFrame(sites, viewport, padding) {
   }
 }
 
+const toDot = ({ x, y }) => ({ x, y, width: DOT_SIZE, height: DOT_SIZE })
+
+/** Returns points along the line from `site` to `box`, as boxes without a size. */
+function listLinePoints(site, box) {
+  const pointCount = Math.floor(Math.hypot(box.x - site.x, box.y - site.y) / DOT_SIZE)
+  return Array.from({ length: pointCount }, (_, index) => ({
+    x: site.x + ((box.x - site.x) * (index + 1)) / pointCount,
+    y: site.y + ((box.y - site.y) * (index + 1)) / pointCount,
+    width: 0,
+    height: 0
+  }))
+}
+
+const hitsAny = (box, obstacles) => obstacles.some((other) => areBoxesOverlapping(box, other))
+
+/** Gives each of `sites`, in turn, its best free box. Returns a Map without the sites left over. */
+function placeInOrder(sites, candidatesBySite) {
+  const boxBySite = new Map()
+  const boxes = []
+  const linePoints = []
+  for (const site of sites) {
+    const isFree = (box) =>
+      !hitsAny(box, boxes) &&
+      !hitsAny(box, linePoints) &&
+      !listLinePoints(site, box).some((point) => hitsAny(point, boxes))
+    const box = candidatesBySite.get(site).find(isFree)
+    if (!box) continue
+    boxBySite.set(site, box)
+    boxes.push(box)
+    linePoints.push(...listLinePoints(site, box))
+  }
+  return boxBySite
+}
+
 /**
  * Returns a box for each of `sites` (`{ x, y, width, height }`: its position and its marker's
- * size) that covers no other box and no site's dot, or null where there is no room. Earlier sites
- * choose first. The result does not depend on where the map is panned to.
+ * size), or null where there is no room. A box covers no other box, dot or connecting line, nor
+ * the square of `cornerSize` at the bottom right. The first site always chooses first. The result
+ * does not depend on where the map is panned to.
  */
-export function layOutMarkers(sites, viewport, padding) {
+export function layOutMarkers(sites, { viewport, padding, cornerSize }) {
   const frame = createFrame(sites, viewport, padding)
-  const obstacles = sites.map(({ x, y }) => ({ x, y, width: DOT_SIZE, height: DOT_SIZE }))
-  const isFree = (box) =>
-    isBoxInside(box, frame) && !obstacles.some((obstacle) => areBoxesOverlapping(box, obstacle))
+  const corner = {
+    x: frame.x + (frame.width - cornerSize) / 2,
+    y: frame.y + (frame.height - cornerSize) / 2,
+    width: cornerSize,
+    height: cornerSize
+  }
+  const fixedObstacles = [corner, ...sites.map(toDot)]
+  const isAllowed = (box) => isBoxInside(box, frame) && !hitsAny(box, fixedObstacles)
+  const candidatesBySite = new Map(
+    sites.map((site) => [
+      site,
+      listCandidateBoxes(site, getOutwardAngle(site, sites)).filter(isAllowed)
+    ])
+  )
 
-  return sites.map((site) => {
-    const box = listCandidateBoxes(site, getOutwardAngle(site, sites)).find(isFree) ?? null
-    if (box) obstacles.push(box)
-    return box
-  })
+  // A site that its neighbours enclosed often fits when it chooses before them.
+  let order = sites
+  let best = new Map()
+  for (let pass = 0; pass < MAX_PASS_COUNT && best.size < sites.length; pass += 1) {
+    const boxBySite = placeInOrder(order, candidatesBySite)
+    if (boxBySite.size > best.size) best = boxBySite
+    const [first, ...others] = order
+    const isPlaced = (site) => boxBySite.has(site)
+    order = [first, ...others.filter((site) => !isPlaced(site)), ...others.filter(isPlaced)]
+  }
+  return sites.map((site) => best.get(site) ?? null)
 }

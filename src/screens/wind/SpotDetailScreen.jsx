@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next'
 
 import { useSpots } from '../../store'
 import { ErrorState, HeaderButton, QueryView, Screen, useShareLink } from '../../ui'
-import { HomeSpotButton } from './components/HomeSpotButton'
 import { SpotActions } from './components/SpotActions'
 import { SpotDetails } from './components/SpotDetails'
 import { SpotSkeleton } from './components/SpotSkeleton'
@@ -32,14 +31,11 @@ export function SpotDetailScreen({ route }) {
       title={spot.name}
       query={spotsQuery}
       actions={
-        <>
-          <HomeSpotButton spot={spot} />
-          <HeaderButton
-            icon="share-variant-outline"
-            label={t('common.share')}
-            onPress={handleShare}
-          />
-        </>
+        <HeaderButton
+          icon="share-variant-outline"
+          label={t('common.share')}
+          onPress={handleShare}
+        />
       }
       footer={<SpotActions spotId={spot.id} />}
     >

@@ -21,7 +21,7 @@ export function ForecastRowNames({ axis, optionalRows }) {
   )
 
   return (
-    <View aria-hidden style={tw`w-12`}>
+    <View aria-hidden style={tw`w-13`}>
       <SpeedAxis axis={axis} />
       {renderName(t('wind.forecast.hour'))}
       <View style={{ height: ROW_HEIGHT }} />

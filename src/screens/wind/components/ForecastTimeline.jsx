@@ -29,6 +29,12 @@ function buildTable(points, position, unit, timeZone) {
   }
 }
 
+/** A last day that ends before its sunrise stays in the table, but gets no tab. */
+function listTabDays(days) {
+  const endsAtNight = days.length > 1 && days.at(-1).points.every((point) => point.isNight)
+  return endsAtNight ? days.slice(0, -1) : days
+}
+
 /** A later day opens an hour before its sunrise. */
 function getOpeningColumnIndex(day) {
   if (day.startIndex === 0) return 0
@@ -48,7 +54,7 @@ export const ForecastTimeline = memo(function ForecastTimeline({ points, lat, lo
     () => buildTable(points, { lat, lon }, unit, timeZone),
     [points, lat, lon, unit, timeZone]
   )
-  const { days } = table
+  const days = listTabDays(table.days)
   const selectedDay = days.find((day) => day.date === selectedDate) ?? days[0]
 
   function handleDayChange(date) {
@@ -81,7 +87,7 @@ export const ForecastTimeline = memo(function ForecastTimeline({ points, lat, lo
           scrollEventThrottle={50}
           onScroll={handleScroll}
         >
-          {days.map((day) => (
+          {table.days.map((day) => (
             <ForecastDay key={day.date} day={day} table={table} />
           ))}
         </ScrollView>

@@ -34,7 +34,7 @@ export function HistoryChart({ samples, startTime, endTime }) {
   return (
     <View accessible style={tw`gap-2`}>
       <View style={tw`-ml-4 flex-row`}>
-        <View style={tw`w-12`}>
+        <View style={tw`w-13`}>
           <SpeedAxis axis={axis} />
         </View>
         <View

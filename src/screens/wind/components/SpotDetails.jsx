@@ -7,6 +7,7 @@ import { useRefreshControl } from '../../../ui'
 import { ConditionReportList } from '../../conditions'
 import { ForecastCard } from './ForecastCard'
 import { HistoryCard } from './HistoryCard'
+import { HomeSpotCard } from './HomeSpotCard'
 import { LiveCard } from './LiveCard'
 import { NoStationCard } from './NoStationCard'
 
@@ -23,6 +24,7 @@ export function SpotDetails({ spot, spotsQuery }) {
       <ForecastCard spot={spot} query={forecastQuery} />
       {reading && <HistoryCard query={windQuery} />}
       <ConditionReportList spotId={spot.id} />
+      <HomeSpotCard spotId={spot.id} />
     </ScrollView>
   )
 }

@@ -6,6 +6,7 @@ export const MARKER_PILL_HEIGHT = 26
 const MIN_MARKER_WIDTH = 70
 const MAX_MARKER_WIDTH = 104
 const NAME_CHARACTER_WIDTH = 5.6
+const MAP_BUTTON_CORNER_SIZE = 60
 
 function getMarkerWidth(name) {
   const nameWidth = Math.ceil(name.length * NAME_CHARACTER_WIDTH)
@@ -31,7 +32,7 @@ export function placeMarkers(sites, scale, viewport, padding) {
     width: getMarkerWidth(site.name),
     height: MARKER_HEIGHT
   }))
-  return layOutMarkers(dots, viewport, padding).map(
+  return layOutMarkers(dots, { viewport, padding, cornerSize: MAP_BUTTON_CORNER_SIZE }).map(
     (box, index) => box && createPlacement(box, dots[index], scale)
   )
 }
