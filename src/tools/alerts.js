@@ -52,8 +52,7 @@ export function groupAdjacentValues(orderedValues, selectedValues) {
 
 /** Groups adjacent compass points clockwise. A group may span north. */
 export function groupDirections(directions) {
-  const gapIndex = COMPASS_POINTS.findIndex((point) => !directions.includes(point))
-  const startIndex = Math.max(gapIndex, 0)
+  const startIndex = COMPASS_POINTS.findLastIndex((point) => !directions.includes(point)) + 1
   const points = [...COMPASS_POINTS.slice(startIndex), ...COMPASS_POINTS.slice(0, startIndex)]
   return groupAdjacentValues(points, directions)
 }

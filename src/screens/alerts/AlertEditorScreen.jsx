@@ -1,3 +1,4 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useSelector } from 'react-redux'
@@ -16,9 +17,12 @@ export function AlertEditorScreen({ route }) {
   const isMember = useSelector(selectIsMember)
   const spotsQuery = useSpots()
   const alertsQuery = useAlerts()
-  const alert = alertsQuery.data?.items.find(({ id }) => id === alertId)
 
-  // A new alert's form stays mounted without a session, so that a 401 does not discard it.
+  // The alert is held in state because a 401 empties the query, and the form must outlive that.
+  const [alert, setAlert] = useState(undefined)
+  const listedAlert = alertsQuery.data?.items.find(({ id }) => id === alertId)
+  if (listedAlert && !alert) setAlert(listedAlert)
+
   if (spotsQuery.data && (alert || !alertId)) {
     return <AlertForm alert={alert} initialSpotId={spotId} spots={spotsQuery.data} />
   }

@@ -44,18 +44,20 @@ export function AlertRow({ alert }) {
         <CompassRose
           size={52}
           directions={alert.directions.length > 0 ? alert.directions : COMPASS_POINTS}
-          selectedColor={alert.enabled ? 'primary' : 'textMuted'}
+          style={tw.style(!alert.enabled && 'opacity-40')}
         />
         <View style={tw`flex-1`}>
           <Text variant="subtitle" color={textColor}>
             {alert.spotName}
           </Text>
-          <Text variant="small" color={textColor}>
+          <View style={tw`flex-row flex-wrap items-baseline gap-x-2`}>
             <Text variant="number" color={textColor}>
               {formatSpeedRange(alert)}
             </Text>
-            {` · ${formatDirections(alert.directions)}`}
-          </Text>
+            <Text variant="small" color={textColor} style={tw`shrink`}>
+              {formatDirections(alert.directions)}
+            </Text>
+          </View>
           <Text variant="small" color="textMuted">
             {alert.enabled ? formatSchedule(alert) : t('alerts.paused')}
           </Text>

@@ -24,13 +24,14 @@ function buildNorthSectorPath() {
 const SECTOR_PATH = buildNorthSectorPath()
 
 /** A decorative ring of 16 sectors, with those of `directions` filled. */
-export function CompassRose({ size, directions, selectedColor = 'primary' }) {
+export function CompassRose({ size, directions, style }) {
   const { colors } = useTheme()
   return (
     <Svg
       aria-hidden
       width={size}
       height={size}
+      style={style}
       viewBox={`${-RADIUS} ${-RADIUS} ${2 * RADIUS} ${2 * RADIUS}`}
     >
       {COMPASS_POINTS.map((point) => (
@@ -38,7 +39,7 @@ export function CompassRose({ size, directions, selectedColor = 'primary' }) {
           key={point}
           d={SECTOR_PATH}
           transform={`rotate(${getPointDegrees(point)})`}
-          fill={colors[directions.includes(point) ? selectedColor : 'surfaceVariant']}
+          fill={colors[directions.includes(point) ? 'primary' : 'surfaceVariant']}
           stroke={colors.surface}
           strokeWidth={2.5}
         />

@@ -6,7 +6,7 @@ import { Text, Touchable } from '../../../ui'
 import { HUB_RATIO } from './CompassRose'
 
 /** The label and touch target of one sector, rotated into position over a CompassRose. */
-export function SectorButton({ point, roseSize, isSelected, onPress }) {
+export function SectorButton({ point, roseSize, isSelected, ...touchableProps }) {
   const { t } = useTranslation()
   const { tw } = useTheme()
   const degrees = getPointDegrees(point)
@@ -24,11 +24,10 @@ export function SectorButton({ point, roseSize, isSelected, onPress }) {
 
   return (
     <Touchable
-      role="checkbox"
       aria-checked={isSelected}
       aria-label={t(`alerts.pointNames.${point}`)}
-      onPress={onPress}
       style={[tw`absolute items-center pt-4`, position]}
+      {...touchableProps}
     >
       <Text
         variant="number"

@@ -34,7 +34,7 @@ export function EventList({ query, events, savedEvents = [], empty }) {
       <Text
         variant="headline"
         role="heading"
-        style={tw.style('px-4 pb-2', index ? 'pt-5' : 'pt-2')}
+        style={tw.style('px-4 pb-2', index > 0 ? 'pt-5' : 'pt-3')}
       >
         {row.type === 'past'
           ? t('schedule.past')
