@@ -7,12 +7,13 @@ from refolo.api.public_cache import cache_publicly
 from refolo.extensions import db
 from refolo.magazine import favourites, schemas, service
 from refolo.magazine.models import Article, Edition, Favourite, FavouriteType, Video
+from refolo.sharing import routes as sharing_routes
 
 FAVOURITE_PATH = "/me/favourites/<any(article, video):item_type>/<item_id>"
 
 blueprint = ApiBlueprint("magazine", __name__)
 favourites_blueprint = ApiBlueprint("favourites", __name__)
-BLUEPRINTS = [blueprint, favourites_blueprint]
+BLUEPRINTS = [blueprint, favourites_blueprint, sharing_routes.blueprint]
 
 
 @blueprint.get("/articles")

@@ -7,9 +7,8 @@ from refolo.api.schemas import BaseSchema, Text, UtcDateTime
 from refolo.context import get_config
 from refolo.magazine.markdown import extract_outline
 from refolo.magazine.models import Article, ArticleCategory, FavouriteType
-from refolo.media.service import get_media_url, get_thumbnail_url
-
-STRING = {"type": "string"}
+from refolo.media.schemas import MediaUrl, ThumbnailUrl
+from refolo.media.service import get_media_url
 
 
 def list_image_urls(article: Article) -> list[str]:
@@ -36,30 +35,18 @@ class ArticleSchema(BaseSchema):
         required=True,
         metadata={"type": "integer"},
     )
-    cover_url = fields.Function(
-        lambda article: article.cover and get_media_url(article.cover),
-        required=True,
-        allow_none=True,
-        metadata=STRING,
-    )
-    thumb_url = fields.Function(
-        lambda article: article.cover and get_thumbnail_url(article.cover),
-        required=True,
-        allow_none=True,
-        metadata=STRING,
-    )
+    cover_url = MediaUrl(attribute="cover", required=True, dump_only=True, allow_none=True)
+    thumb_url = ThumbnailUrl(attribute="cover", required=True, dump_only=True, allow_none=True)
     image_urls = fields.Function(
-        list_image_urls, required=True, metadata={"type": "array", "items": STRING}
+        list_image_urls, required=True, metadata={"type": "array", "items": {"type": "string"}}
     )
 
 
 class VideoSchema(BaseSchema):
     id = fields.String(required=True)
     title = fields.String(required=True)
-    url = fields.Function(lambda video: get_media_url(video.file), required=True, metadata=STRING)
-    thumb_url = fields.Function(
-        lambda video: get_thumbnail_url(video.thumbnail), required=True, metadata=STRING
-    )
+    url = MediaUrl(attribute="file", required=True, dump_only=True)
+    thumb_url = ThumbnailUrl(attribute="thumbnail", required=True, dump_only=True)
     duration_sec = fields.Integer(required=True)
     published_at = UtcDateTime(required=True)
 
@@ -68,15 +55,9 @@ class EditionSchema(BaseSchema):
     id = fields.String(required=True)
     title = fields.String(required=True)
     issue_date = fields.Date(required=True)
-    cover_url = fields.Function(
-        lambda edition: get_media_url(edition.cover), required=True, metadata=STRING
-    )
-    thumb_url = fields.Function(
-        lambda edition: get_thumbnail_url(edition.cover), required=True, metadata=STRING
-    )
-    pdf_url = fields.Function(
-        lambda edition: get_media_url(edition.pdf), required=True, metadata=STRING
-    )
+    cover_url = MediaUrl(attribute="cover", required=True, dump_only=True)
+    thumb_url = ThumbnailUrl(attribute="cover", required=True, dump_only=True)
+    pdf_url = MediaUrl(attribute="pdf", required=True, dump_only=True)
     byte_count = fields.Integer(attribute="pdf.byte_count", required=True)
     page_count = fields.Integer(required=True)
 
