@@ -7,6 +7,9 @@ import {
   selectCachedEditions
 } from './editionsSlice'
 
+// Files that a download is writing, which the clean-up after another download must not delete.
+const activeFileNames = new Set()
+
 const hasCompleteFile = (storedFiles, { fileName, byteCount }) =>
   storedFiles.some((file) => file.fileName === fileName && file.byteCount === byteCount)
 
@@ -25,41 +28,47 @@ export function verifyCachedEditions() {
 function deleteUnreferencedFiles() {
   return async (_dispatch, getState, { files }) => {
     const storedFiles = await files.listFiles()
-    const referencedNames = selectCachedEditions(getState()).map(({ fileName }) => fileName)
-    for (const { fileName } of storedFiles) {
-      if (!referencedNames.includes(fileName)) await files.deleteFile(fileName)
-    }
+    const cachedNames = selectCachedEditions(getState()).map(({ fileName }) => fileName)
+    const unreferencedFiles = storedFiles.filter(
+      ({ fileName }) => !cachedNames.includes(fileName) && !activeFileNames.has(fileName)
+    )
+    await Promise.all(unreferencedFiles.map(({ fileName }) => files.deleteFile(fileName)))
   }
 }
 
-async function downloadEdition(files, edition, { signal, onProgress }) {
-  // A unique name keeps a cancelled download that is still closing away from its retry.
-  const cachedEdition = { ...edition, fileName: `${edition.id}-${nanoid()}.pdf` }
-  await files.downloadFile({
-    url: edition.pdfUrl,
-    fileName: cachedEdition.fileName,
-    signal,
-    onProgress
-  })
-  if (!hasCompleteFile(await files.listFiles(), cachedEdition)) {
-    throw new Error(`The download of ${edition.pdfUrl} does not have ${edition.byteCount} bytes.`)
+function downloadEdition(edition, { signal, onProgress }) {
+  return async (dispatch, _getState, { files }) => {
+    // A unique name keeps a cancelled download that is still closing away from its retry.
+    const fileName = `${edition.id}-${nanoid()}.pdf`
+    const cachedEdition = { ...edition, fileName }
+    activeFileNames.add(fileName)
+    try {
+      await files.downloadFile({ url: edition.pdfUrl, fileName, signal, onProgress })
+      if (!hasCompleteFile(await files.listFiles(), cachedEdition)) {
+        throw new Error(`The download of ${edition.pdfUrl} is not ${edition.byteCount} bytes long.`)
+      }
+      dispatch(editionOpened(cachedEdition))
+      return fileName
+    } finally {
+      activeFileNames.delete(fileName)
+    }
   }
-  return cachedEdition
 }
 
 /**
  * Resolves to the local URI of `edition`, downloading it unless it is cached. Only a complete
  * download enters the cache, where it may evict the least recently opened edition.
  */
-export function openEdition(edition, { signal, onProgress }) {
+export function openEdition(edition, downloadOptions) {
   return async (dispatch, getState, { files, crashReporter }) => {
     await dispatch(verifyCachedEditions())
-    try {
-      const cachedEdition =
-        selectCachedEdition(getState(), edition.id) ??
-        (await downloadEdition(files, edition, { signal, onProgress }))
+    const cachedEdition = selectCachedEdition(getState(), edition.id)
+    if (cachedEdition) {
       dispatch(editionOpened(cachedEdition))
       return files.getFileUri(cachedEdition.fileName)
+    }
+    try {
+      return files.getFileUri(await dispatch(downloadEdition(edition, downloadOptions)))
     } finally {
       await dispatch(deleteUnreferencedFiles()).catch(crashReporter.reportError)
     }
