@@ -1,6 +1,7 @@
 """Converts exceptions to `{code, message, details}` responses."""
 
 import logging
+from contextlib import suppress
 from http import HTTPStatus
 
 from flask import Flask, request
@@ -10,6 +11,7 @@ from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException
 
 from refolo.errors import InvalidInputError, ServiceError, UnavailableError
+from refolo.extensions import db
 
 logger = logging.getLogger(__name__)
 
@@ -50,6 +52,12 @@ def handle_database_outage(error: Exception) -> ResponseReturnValue:
     )
 
 
+def close_database_session(_error: BaseException | None) -> None:
+    """Roll back before Flask-SQLAlchemy does, which turns a lost connection into a 500."""
+    with suppress(OperationalError):
+        db.session.close()
+
+
 def reject_null_character_in_path() -> None:
     if "\x00" in request.path:
         raise InvalidInputError("bad_request", "The request path contains a NUL character.")
@@ -57,6 +65,7 @@ def reject_null_character_in_path() -> None:
 
 def register_error_handlers(app: Flask) -> None:
     app.before_request(reject_null_character_in_path)
+    app.teardown_request(close_database_session)
     app.register_error_handler(ServiceError, handle_service_error)
     app.register_error_handler(HTTPException, handle_http_exception)
     app.register_error_handler(OperationalError, handle_database_outage)

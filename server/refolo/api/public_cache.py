@@ -73,7 +73,8 @@ class PublicResponseCache:
             timer=time.time,
             getsizeof=lambda entry: len(entry.body) + ENTRY_OVERHEAD_BYTES,
         )
-        app.after_request(self.store_response)
+        if refresh_seconds > 0:
+            app.after_request(self.store_response)
 
     def __call__(self, environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
         entry = self.find_entry(environ) if environ["REQUEST_METHOD"] == "GET" else None

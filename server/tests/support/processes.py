@@ -36,17 +36,23 @@ def wait_until(get_result, timeout=90):
 class ManagedProcess:
     """A command in its own process group, which can be killed and started again."""
 
-    def __init__(self, command, environment=None, is_ready=None, port=None):
+    def __init__(self, command, environment=None, is_ready=None, port=None, is_quiet=False):
         self.command = [str(argument) for argument in command]
         self.environment = {**os.environ, **(environment or {})}
         self.is_ready = is_ready
         self.port = port
         self.url = f"http://127.0.0.1:{port}"
+        self.output = subprocess.DEVNULL if is_quiet else None
         self.process = None
 
     def start(self):
         self.process = subprocess.Popen(
-            self.command, cwd=SERVER_DIRECTORY, env=self.environment, start_new_session=True
+            self.command,
+            cwd=SERVER_DIRECTORY,
+            env=self.environment,
+            stdout=self.output,
+            stderr=self.output,
+            start_new_session=True,
         )
         if self.is_ready:
             wait_until(self.is_ready)
@@ -66,7 +72,9 @@ def run_process(process):
         process.kill()
 
 
-def run_api_server(environment, worker_count=1, port=None, entry_point="refolo.wsgi:app"):
+def run_api_server(
+    environment, worker_count=1, port=None, entry_point="refolo.wsgi:app", is_quiet=False
+):
     port = port or find_free_port()
     command = [sys.executable, "-m", "gunicorn", "--bind", f"127.0.0.1:{port}"]
     command += ["--workers", worker_count, "--log-level", "warning", entry_point]
@@ -74,7 +82,7 @@ def run_api_server(environment, worker_count=1, port=None, entry_point="refolo.w
     def is_healthy():
         return requests.get(f"http://127.0.0.1:{port}/health", timeout=30).ok
 
-    return run_process(ManagedProcess(command, environment, is_healthy, port))
+    return run_process(ManagedProcess(command, environment, is_healthy, port, is_quiet))
 
 
 def run_celery_worker(environment):
@@ -86,7 +94,9 @@ def run_redis_server():
     port = find_free_port()
     command = ["redis-server", "--bind", "127.0.0.1", "--port", port]
     command += ["--save", "", "--loglevel", "warning"]
-    process = ManagedProcess(command, is_ready=redis.Redis("127.0.0.1", port).ping, port=port)
+    process = ManagedProcess(
+        command, is_ready=redis.Redis("127.0.0.1", port).ping, port=port, is_quiet=True
+    )
     process.url = f"redis://127.0.0.1:{port}"
     return run_process(process)
 
