@@ -2,7 +2,14 @@ import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/rea
 import { AppState, FlatList } from 'react-native'
 
 import { createRealtime } from '../../../dev/fakes/realtime'
-import { advanceTime, createPage, renderApp, setOnline, TEST_MEMBER } from '../../../dev/testing'
+import {
+  advanceTime,
+  createErrorResponse,
+  createPage,
+  renderApp,
+  setOnline,
+  TEST_MEMBER
+} from '../../../dev/testing'
 
 const PEER = { id: 'member2', displayName: 'Marco T.' }
 const THREAD = {
@@ -206,6 +213,18 @@ describe('the history', () => {
     await deliverMessage(createMessage(3))
 
     await waitFor(() => expect(getTextsNewestFirst()).toEqual(['Text 3', 'Text 2', 'Text 1']))
+  })
+
+  it('is loaded on reconnecting when its first request failed', async () => {
+    const route = 'GET /threads/thread1/messages'
+    const routes = { [route]: createErrorResponse(503, 'service_unavailable') }
+    const { server, realtime } = await renderMessaging({ routes })
+    await act(async () => realtime.disconnect())
+    server.routes[route] = { ...createPage([createMessage(1)]), lastSequence: 1 }
+
+    await act(async () => realtime.connect())
+
+    expect(await screen.findByText('Text 1')).toBeOnTheScreen()
   })
 
   it('marks the displayed messages as read', async () => {

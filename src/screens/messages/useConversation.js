@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react'
+import { useEffect, useEffectEvent, useState } from 'react'
 
 import {
   api,
@@ -40,6 +40,16 @@ function useCatchUp(threadId, targetSequence, isActive) {
   return syncedSequence
 }
 
+/** New messages need a loaded history, so a failed one is retried whenever the server answers. */
+function useHistoryRetry(historyQuery, threadFetchTime) {
+  const retryIfFailed = useEffectEvent(() => {
+    if (historyQuery.error) historyQuery.refetch()
+  })
+  useEffect(() => {
+    retryIfFailed()
+  }, [threadFetchTime])
+}
+
 function useReadMarker(thread, syncedSequence, isActive) {
   const [markThreadRead] = useMarkThreadReadMutation()
   const threadId = thread?.id
@@ -64,6 +74,7 @@ export function useConversation(threadId) {
 
   const targetSequence = Math.max(useThreadJoin(threadId), thread?.lastSequence ?? 0)
   const syncedSequence = useCatchUp(threadId, targetSequence, isActive)
+  useHistoryRetry(historyQuery, threadQuery.savedAt)
   useReadMarker(thread, syncedSequence, isActive)
 
   return { threadQuery, historyQuery }

@@ -4,14 +4,17 @@ import { View } from 'react-native'
 import { useTheme } from '../../../styles'
 import { capitalizeFirst } from '../../../tools/text'
 import { Avatar, Card, Icon, Text, useClock, useFormat } from '../../../ui'
+import { getDatePattern } from '../getDatePattern'
+import { useRegionDate } from '../useRegionDate'
 
 export function CrewPostDetails({ post }) {
   const { t } = useTranslation()
   const { tw } = useTheme()
   const { formatAge, formatDate } = useFormat()
+  const today = useRegionDate()
   const age = useClock((now) => formatAge(post.createdAt, now))
 
-  const endText = formatDate(post.toDate, 'EEE d MMM yyyy')
+  const endText = formatDate(post.toDate, getDatePattern(post.toDate, today, 'EEE d MMM'))
   const datesText =
     post.fromDate === post.toDate
       ? endText

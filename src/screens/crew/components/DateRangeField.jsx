@@ -7,6 +7,7 @@ import { useServices } from '../../../services'
 import { useTheme } from '../../../styles'
 import { addCalendarDays } from '../../../tools/dates'
 import { FieldMessage, PickerField, useFormat } from '../../../ui'
+import { getDatePattern } from '../getDatePattern'
 import { useRegionDate } from '../useRegionDate'
 
 const MAX_DAYS_AHEAD = 730
@@ -47,10 +48,7 @@ export function DateRangeField({ control }) {
             key={fieldName}
             icon={fieldName === openFieldName ? 'chevron-up' : 'calendar-month-outline'}
             label={t(`crew.fields.${fieldName}`)}
-            text={formatDate(
-              dates[fieldName],
-              dates[fieldName].startsWith(today.slice(0, 4)) ? 'd MMM' : 'd MMM yyyy'
-            )}
+            text={formatDate(dates[fieldName], getDatePattern(dates[fieldName], today, 'd MMM'))}
             onPress={() => handlePress(fieldName)}
             style={tw`flex-1`}
           />

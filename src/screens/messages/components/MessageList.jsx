@@ -36,9 +36,9 @@ export function MessageList({ thread, historyQuery }) {
       <ScrollView contentContainerStyle={tw`grow justify-center px-4`}>
         <EmptyState
           isCompact
-          icon="hand-wave-outline"
-          title={t('messages.startTitle')}
-          message={t(`messages.startMessage.${thread.subjectType}`)}
+          icon={thread.canSend ? 'hand-wave-outline' : 'message-off-outline'}
+          title={t(thread.canSend ? 'messages.startTitle' : 'messages.noMessages')}
+          message={thread.canSend && t(`messages.startMessage.${thread.subjectType}`)}
         />
       </ScrollView>
     )

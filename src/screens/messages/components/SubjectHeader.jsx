@@ -1,40 +1,54 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
+import { useTheme } from '../../../styles'
 import { formatPrice } from '../../../tools/prices'
-import { ListRow, useFormat } from '../../../ui'
+import { Icon, Text, Touchable, useFormat } from '../../../ui'
 import { SubjectThumbnail } from './SubjectThumbnail'
 
+/** Two lines at most, which leaves room for the messages above an open keyboard. */
 export function SubjectHeader({ thread }) {
   const { t } = useTranslation()
+  const { tw } = useTheme()
   const { formatDateRange, language } = useFormat()
   const navigation = useNavigation()
   const { subject, subjectId, subjectType } = thread
   const isAd = subjectType === 'ad'
-  const thumbnail = <SubjectThumbnail thread={thread} size={44} />
-
-  if (!subject) {
-    return <ListRow leading={thumbnail} title={t(`messages.removedSubject.${subjectType}`)} />
-  }
+  const Container = subject?.isAvailable ? Touchable : View
 
   function handlePress() {
     if (isAd) navigation.navigate('Ad', { adId: subjectId })
     else navigation.navigate('CrewPost', { postId: subjectId })
   }
 
-  const details = [
-    isAd
+  function getDetailText() {
+    const summary = isAd
       ? formatPrice(subject.priceCents, language)
-      : formatDateRange(subject.fromDate, subject.toDate),
-    subject.isSold && t('messages.sold'),
-    !subject.isSold && !subject.isAvailable && t(`messages.endedSubject.${subjectType}`)
-  ]
+      : formatDateRange(subject.fromDate, subject.toDate)
+    if (subject.isSold) return `${summary} · ${t('messages.sold')}`
+    return subject.isAvailable
+      ? summary
+      : `${summary} · ${t(`messages.endedSubject.${subjectType}`)}`
+  }
+
   return (
-    <ListRow
-      leading={thumbnail}
-      title={subject.title}
-      description={details.filter(Boolean).join(' · ')}
-      onPress={subject.isAvailable ? handlePress : undefined}
-    />
+    <Container
+      onPress={subject?.isAvailable ? handlePress : undefined}
+      style={tw`flex-row items-center gap-3 border-b border-divider bg-surface px-4 py-2`}
+    >
+      <SubjectThumbnail thread={thread} size={44} />
+      <View style={tw`flex-1`}>
+        <Text variant="bodyStrong" color={subject ? 'text' : 'textMuted'} numberOfLines={1}>
+          {subject?.title ?? t(`messages.removedSubject.${subjectType}`)}
+        </Text>
+        {subject && (
+          <Text variant="small" color="textMuted" numberOfLines={1}>
+            {getDetailText()}
+          </Text>
+        )}
+      </View>
+      {subject?.isAvailable && <Icon name="chevron-right" size={20} />}
+    </Container>
   )
 }
