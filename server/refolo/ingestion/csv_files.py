@@ -4,12 +4,12 @@ import csv
 import io
 import re
 from collections.abc import Iterator, Sequence
-from itertools import islice
+from itertools import chain, islice, repeat
 
 from refolo.ingestion.context import ImportContext
 from refolo.ingestion.errors import RefusedFileError
 from refolo.ingestion.records import ParsedFile
-from refolo.ingestion.tables.headers import Column, Header, parse_header
+from refolo.ingestion.tables.headers import Column, Header, find_unit, parse_header
 from refolo.ingestion.tables.kinds import add_records, check_record_count, detect_kind
 from refolo.ingestion.tables.rows import Cell, Row
 
@@ -86,16 +86,18 @@ def build_rows(
         check_record_count(row_count)
         if texts == header_texts or is_note(texts):
             continue
+        if row_count == 1 and is_unit_row(texts):
+            headers = add_units(headers, texts)
+            continue
         if any(texts[len(headers) :]):
             raise RefusedFileError(
                 f"Row {row_number}: it has {len(texts)} cells and the header {len(headers)}. "
                 "A number with a decimal comma needs quotes, or semicolons between the cells."
             )
 
-        padded_texts = texts + [""] * len(headers)
         cells = {
             header.column: Cell(header, text)
-            for header, text in zip(headers, padded_texts, strict=False)
+            for header, text in zip(headers, chain(texts, repeat("")), strict=False)
             if header
         }
         # Merged cells leave the date on the first row of each day only.
@@ -103,6 +105,17 @@ def build_rows(
             cells[Column.DATE] = previous_date
         previous_date = cells.get(Column.DATE)
         yield Row(f"Row {row_number}", cells, context)
+
+
+def is_unit_row(texts: Sequence[str]) -> bool:
+    return any(map(find_unit, texts)) and not any(map(str.isdigit, "".join(texts)))
+
+
+def add_units(headers: Sequence[Header | None], unit_texts: Sequence[str]) -> list[Header | None]:
+    return [
+        header and header._replace(unit=header.unit or find_unit(unit_text))
+        for header, unit_text in zip(headers, chain(unit_texts, repeat("")), strict=False)
+    ]
 
 
 def is_note(texts: Sequence[str]) -> bool:

@@ -1,5 +1,9 @@
+import { SeaWeekScreen } from './SeaWeekScreen'
+
+export { ActiveWarningBanner } from './ActiveWarningBanner'
+export { SeaPrefetcher } from './SeaPrefetcher'
 export { SeaScreen } from './SeaScreen'
 
-export const seaRoutes = {}
-
-export const ActiveWarningBanner = () => null
+export const seaRoutes = {
+  SeaWeek: { screen: SeaWeekScreen, linking: 'ports/:portId/week' }
+}

@@ -7,35 +7,32 @@ from refolo.ingestion.tables.units import DIRECTION, UNIT_BY_SPELLING
 from refolo.wind.compass import CompassPoint, get_point_degrees, normalize_direction
 
 NUMBER_PATTERN = re.compile(
-    r"""
-    (?P<sign>[+\-−]?)\s?
-    (?:
-        (?P<grouped>[1-9]\d{0,2}(?P<group_separator>[.,'\s])\d{3})
-        (?:(?!(?P=group_separator))[.,](?P<fraction>\d+)|(?<=['\s]\d{3}))
-      | (?P<plain>(?:\d+[.,]?\d*|[.,]\d+)(?:e[+-]?\d{1,2})?)
-    )
-    \s*°?\s*(?P<unit>[a-z/]*)
-    """,
-    re.VERBOSE | re.IGNORECASE,
+    r"(?P<sign>[+\-−]?)\s?(?P<digits>[\d.,]+(?:['\s]\d[\d.,]*)?(?:e[+-]?\d{1,2})?)"
+    r"\s?°?\s?(?P<unit>[a-z/]*)",
+    re.IGNORECASE,
 )
+GROUPED_DIGITS_PATTERN = re.compile(r"([1-9]\d{0,2})([.,'\s])(\d{3})(?:(?!\2)[.,](\d+))?")
 
 
-def parse_number(text: str) -> tuple[float, str | None]:
+def parse_number(text: str, is_large: bool = False) -> tuple[float, str | None]:
     """Return the value and the unit, if any, of "1,5", "1.015,2" or "0.21 m".
 
-    A single comma or point is the decimal separator. No imported quantity has a plausible value
-    in both readings of "1.015", so the range check refuses a thousands separator.
+    The separator in "1.015" groups thousands if `is_large`, and starts the decimals otherwise.
     """
+    message = f"{text!r} is not a number."
     match = NUMBER_PATTERN.fullmatch(text)
     unit_spelling = match["unit"].lower().replace("/", "") if match else ""
     if match is None or (unit_spelling and unit_spelling not in UNIT_BY_SPELLING):
-        raise RefusedFileError(f"{text!r} is not a number.")
+        raise RefusedFileError(message)
 
-    if match["plain"]:
-        value = float(match["plain"].replace(",", "."))
-    else:
-        integer_digits = match["grouped"].replace(match["group_separator"], "")
-        value = float(f"{integer_digits}.{match['fraction'] or 0}")
+    digits = match["digits"]
+    if is_large and (grouped_match := GROUPED_DIGITS_PATTERN.fullmatch(digits)):
+        thousands, _, hundreds, fraction = grouped_match.groups()
+        digits = f"{thousands}{hundreds}.{fraction or 0}"
+    try:
+        value = float(digits.replace(",", "."))
+    except ValueError as error:
+        raise RefusedFileError(message) from error
     return -value if match["sign"] in ("-", "−") else value, UNIT_BY_SPELLING.get(unit_spelling)
 
 

@@ -39,7 +39,7 @@ class Row:
             return None
         header = self.cells[column].header
         with locate_refusal(f"column {header.text!r}"):
-            value, cell_unit = parse_number(text)
+            value, cell_unit = parse_number(text, is_large=quantity.maximum >= 1000)
             unit = self.resolve_unit(cell_unit or header.unit, quantity)
             return quantity.convert_value(value, unit)
 

@@ -36,6 +36,8 @@ DATE_SEPARATOR_PATTERN = re.compile(r"[\s/.,-]+")
 
 def parse_timestamp(text: str, date_order: DateOrder) -> datetime:
     """Return an aware datetime if `text` has a UTC offset, and a naive one otherwise."""
+    if not text:
+        raise RefusedFileError("the date and time are missing.")
     match = TIMESTAMP_PATTERN.fullmatch(text)
     if match is None:
         raise RefusedFileError(f"{text!r} is not a date and time such as 2027-01-31 14:20.")
