@@ -1,4 +1,7 @@
-from flask import Blueprint
+from flask import Blueprint, Response
+
+from refolo.pages import deletion
+from refolo.pages.rendering import get_page_language, render_page
 
 blueprint = Blueprint(
     "pages",
@@ -7,4 +10,19 @@ blueprint = Blueprint(
     static_folder="static",
     static_url_path="/static/pages",
 )
-BLUEPRINTS = [blueprint]
+BLUEPRINTS = [blueprint, deletion.blueprint]
+
+
+@blueprint.get("/terms")
+def show_terms() -> Response:
+    return render_page(f"{get_page_language()}/terms")
+
+
+@blueprint.get("/privacy")
+def show_privacy() -> Response:
+    return render_page(f"{get_page_language()}/privacy")
+
+
+@blueprint.get("/contact")
+def show_contact() -> Response:
+    return render_page("contact")

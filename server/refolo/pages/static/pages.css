@@ -203,3 +203,18 @@ main img {
   margin: -0.5rem 0 1rem;
   color: var(--error);
 }
+
+.overline + h2 {
+  margin-top: 0;
+}
+
+.actions {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 0.5rem 1.5rem;
+  align-items: center;
+}
+
+.actions a:not(.button) {
+  padding: 0.75rem 0;
+}
