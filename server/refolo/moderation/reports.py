@@ -1,6 +1,6 @@
 """Members' reports, and the automatic hiding that they trigger."""
 
-from sqlalchemy import ColumnElement, and_, exists, func, or_, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, exists, func, or_, select
 
 from refolo.accounts.models import User, UserStatus
 from refolo.errors import InvalidInputError, NotFoundError
@@ -20,7 +20,9 @@ from refolo.moderation.visibility import build_author_filter
 HIDING_REPORT_COUNT = 3
 
 
-def build_open_report_filter(target_type: ReportTargetType, target_id: str) -> ColumnElement[bool]:
+def build_open_report_filter(
+    target_type: ReportTargetType, target_id: SQLColumnExpression[str] | str
+) -> ColumnElement[bool]:
     return and_(
         Report.target_type == target_type,
         Report.target_id == target_id,
