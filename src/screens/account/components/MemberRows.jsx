@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { MAX_ALERT_COUNT } from '../../../tools/alerts'
 import { ListRow } from '../../../ui'
 import { useAlertCount } from '../../alerts'
 import { useMyCrewPostCount } from '../../crew'
@@ -9,8 +10,6 @@ import { useMyAdCount } from '../../market'
 import { useUnreadCount } from '../../messages'
 import { useFavouriteCount } from '../../news'
 import { useSeasonCount } from '../../schedule'
-
-const MAX_ALERT_COUNT = 10
 
 /** The member's own lists. A row shows its count only when that is known and above zero. */
 export function MemberRows() {
