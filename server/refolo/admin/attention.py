@@ -1,5 +1,6 @@
 """The checks behind the dashboard. Each one lists the problems that it finds."""
 
+from collections import defaultdict
 from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import datetime, timedelta
@@ -7,9 +8,10 @@ from datetime import datetime, timedelta
 from sqlalchemy import exists, func, select
 from sqlalchemy.orm import aliased
 
-from refolo.admin.formatting import format_age, format_count, format_time
+from refolo.admin.formatting import format_age, format_count, format_date
 from refolo.admin.moderation_items import count_queue_items
 from refolo.clock import get_current_time
+from refolo.context import get_config
 from refolo.extensions import db
 from refolo.ingestion.models import ImportLog, ImportStatus
 from refolo.jobs import INTERVAL_BY_JOB_NAME
@@ -81,15 +83,17 @@ def list_port_end_times(model: type[PortSeriesModel]) -> list[tuple[str, datetim
 def list_ending_tables() -> list[str]:
     """Every port needs a tide table. A current table is optional until one is imported."""
     now = get_current_time()
-    problems = []
-    for model, table_name in ((TideEvent, "tide table"), (CurrentInfo, "current table")):
+    port_names_by_problem = defaultdict(list)
+    for model, table_name in ((TideEvent, "Tides"), (CurrentInfo, "Currents")):
         for port_name, end_time in list_port_end_times(model):
             if end_time is None and model is TideEvent:
-                problems.append(f"{port_name}: no tide table")
+                port_names_by_problem["No tide table"].append(port_name)
             elif end_time is not None and end_time < now + MIN_TABLE_COVERAGE:
-                verb = "ended" if end_time < now else "ends"
-                problems.append(f"{port_name}: the {table_name} {verb} on {format_time(end_time)}")
-    return problems
+                verb = "ended" if end_time < now else "end"
+                end_date = end_time.astimezone(get_config().region.time_zone).date()
+                problem = f"{table_name} {verb} on {format_date(end_date)}"
+                port_names_by_problem[problem].append(port_name)
+    return [f"{problem}: {', '.join(names)}" for problem, names in port_names_by_problem.items()]
 
 
 def list_refused_imports() -> list[str]:

@@ -39,6 +39,12 @@ def reject_null_character() -> None:
         abort(HTTPStatus.BAD_REQUEST)
 
 
+def reject_reserved_parameter() -> None:
+    """Flask-Admin passes unknown query parameters on as keyword arguments of `url_for`."""
+    if any(name.startswith("_") or name in ("endpoint", "self") for name in request.args):
+        abort(HTTPStatus.BAD_REQUEST)
+
+
 def add_security_headers(response: Response) -> Response:
     media_sources = f"'self' {get_config().public_url}"
     response.headers["Content-Security-Policy"] = (
@@ -65,6 +71,7 @@ def register_guards(blueprint: Blueprint) -> None:
     """Register the guards that need no session. They read the request body."""
     blueprint.before_request(check_csrf_token)
     blueprint.before_request(reject_null_character)
+    blueprint.before_request(reject_reserved_parameter)
     blueprint.after_request(add_security_headers)
     blueprint.after_request(expose_redirect_to_script)
     register_error_pages(blueprint)

@@ -4,6 +4,7 @@ from flask import Flask
 from flask_admin.base import Admin
 
 from refolo.admin import commands, layout, sign_in
+from refolo.admin.sessions import SESSION_LIFETIME
 from refolo.admin.views.articles import ArticleView
 from refolo.admin.views.dashboard import DashboardView
 from refolo.admin.views.editions import EditionView
@@ -19,6 +20,11 @@ from refolo.admin.views.warnings import WarningView
 
 def register_back_office(app: Flask) -> None:
     """Mount the back office at /admin/. A view is bound to one `app`, so none is shared."""
+    app.config.update(
+        PERMANENT_SESSION_LIFETIME=SESSION_LIFETIME,
+        # A refresh would add the staff cookie to responses that shared caches store, such as media.
+        SESSION_REFRESH_EACH_REQUEST=False,
+    )
     dashboard = DashboardView(
         "Dashboard", endpoint="admin", url="/admin", menu_icon_value="dashboard"
     )

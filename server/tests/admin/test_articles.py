@@ -9,13 +9,13 @@ from refolo.magazine.models import Article, Favourite, FavouriteType
 from refolo.media.models import MediaFile
 from refolo.media.service import get_media_path
 from tests.admin.factories import (
-    ArticleFactory,
     add_rows,
     create_image_upload,
     create_text_upload,
     list_rows,
 )
 from tests.admin.staff_client import get_text
+from tests.magazine.factories import ArticleFactory
 from tests.media.factories import create_photo
 
 FIELDS = {

@@ -9,24 +9,16 @@ from refolo.jobs import INTERVAL_BY_JOB_NAME
 from refolo.moderation.models import ReportTargetType
 from refolo.sea.models import TideEvent, TideType
 from refolo.system.models import JobRun
-from refolo.wind.models import ForecastPoint
 from refolo.wind.stations import revoke_station
 from tests.admin.factories import RefusedImportFactory, add_reports, add_rows, add_station
 from tests.support.factories import AdFactory, PortFactory, SpotFactory, WindReadingFactory
+from tests.wind.factories import ForecastPointFactory
 
 ALERT_JOB_NAME = "alerts.check_alerts"
 
 
 def get_past_time(**duration):
     return get_current_time() - timedelta(**duration)
-
-
-def add_forecast(issued_at):
-    add_rows(
-        ForecastPoint(
-            spot_id=SpotFactory().id, time=issued_at, issued_at=issued_at, speed_kn=10, dir_deg=0
-        )
-    )
 
 
 def add_job_runs(alert_job_time):
@@ -36,7 +28,7 @@ def add_job_runs(alert_job_time):
 
 
 def test_healthy_server_needs_no_attention(staff_client):
-    add_forecast(get_past_time(hours=5))
+    ForecastPointFactory(issued_at=get_past_time(hours=5))
     add_job_runs(get_past_time(minutes=30))
 
     assert "Nothing needs attention" in staff_client.read_page("/admin/")
@@ -73,7 +65,7 @@ def test_revoked_station_is_not_silent(staff_client):
 
 
 def test_forecast_is_old_after_six_hours(staff_client):
-    add_forecast(get_past_time(hours=7))
+    ForecastPointFactory(issued_at=get_past_time(hours=7))
 
     assert "The newest forecast was issued 7 hours ago" in staff_client.read_page("/admin/")
 
@@ -86,22 +78,23 @@ def test_missing_forecast_is_reported(staff_client):
     ("remaining_days", "expected_text"),
     [
         (15, "Tide tables cover the next two weeks"),
-        (13, "Harbourtown: the tide table ends on"),
-        (-1, "Harbourtown: the tide table ended on"),
+        (13, "Tides end on"),
+        (-1, "Tides ended on"),
     ],
 )
 def test_tide_table_runs_out_within_two_weeks(staff_client, remaining_days, expected_text):
-    port = PortFactory(name="Harbourtown")
+    port = PortFactory()
     end_time = get_current_time() + timedelta(days=remaining_days)
     add_rows(TideEvent(port_id=port.id, time=end_time, type=TideType.HIGH, height_m=0.2))
 
     assert expected_text in staff_client.read_page("/admin/")
 
 
-def test_port_without_tides_is_reported(staff_client):
+def test_ports_without_tides_are_reported_together(staff_client):
     PortFactory(name="Harbourtown")
+    PortFactory(name="Northport")
 
-    assert "Harbourtown: no tide table" in staff_client.read_page("/admin/")
+    assert "No tide table: Harbourtown, Northport" in staff_client.read_page("/admin/")
 
 
 def test_refused_import_is_reported(staff_client):

@@ -117,8 +117,20 @@ def test_unexpected_error_is_html_without_its_cause(app, staff_client, monkeypat
     assert "internal cause" not in response.text
 
 
-def test_null_character_is_a_bad_request(staff_client):
-    assert staff_client.get("/admin/members/?search=%00").status_code == 400
+@pytest.mark.parametrize("query", ["search=%00", "endpoint=x", "_scheme=x"])
+def test_unusable_query_is_a_bad_request(staff_client, query):
+    assert staff_client.get(f"/admin/members/?{query}").status_code == 400
+
+
+def test_no_route_fails_on_a_request_without_input(app, staff_client):
+    write_paths = set(list_paths(app, "POST")) - {"/admin/sign-out/"}
+
+    responses = [
+        *(staff_client.get(path) for path in list_paths(app, "GET")),
+        *(staff_client.post(path) for path in write_paths),
+    ]
+
+    assert [response.request.path for response in responses if response.status_code >= 500] == []
 
 
 @pytest.mark.parametrize("path", LIST_PATHS)

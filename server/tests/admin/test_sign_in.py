@@ -11,8 +11,10 @@ from refolo.admin.sessions import SESSION_LIFETIME
 from refolo.clock import get_current_time
 from refolo.extensions import db
 from refolo.flask_settings import build_flask_settings
+from refolo.media.service import get_media_url
 from tests.admin.factories import list_rows
 from tests.admin.staff_client import get_text, read_code
+from tests.media.factories import create_photo
 from tests.support.factories import UserFactory
 
 WRONG_CODE_MESSAGE = "That code is wrong or has expired."
@@ -111,6 +113,13 @@ def test_cookie_is_hidden_from_scripts_and_other_sites(staff_client):
     cookie = staff_client.http.get_cookie("session")
 
     assert (cookie.http_only, cookie.same_site) == (True, "Lax")
+
+
+def test_cookie_is_absent_from_cacheable_responses(staff_client):
+    response = staff_client.get(get_media_url(create_photo()))
+
+    assert "public" in response.headers["Cache-Control"]
+    assert "Set-Cookie" not in response.headers
 
 
 def test_cookie_is_secure_under_an_https_address(config):

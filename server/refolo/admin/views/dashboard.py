@@ -18,9 +18,11 @@ from refolo.magazine.models import Article
 class DashboardView(StaffView):
     @expose("/")
     def index_view(self) -> ResponseReturnValue:
+        results = [(check, check.list_problems()) for check in CHECKS]
         return self.render(
             "back_office/dashboard.html",
-            results=[(check, check.list_problems()) for check in CHECKS],
+            failures=[(check, problems) for check, problems in results if problems],
+            passed_checks=[check for check, problems in results if not problems],
             today=get_region_date(),
             draft_count=count_rows(Article, Article.published_at.is_(None)),
             scheduled_count=count_rows(Article, Article.published_at > get_current_time()),

@@ -101,7 +101,7 @@
   max-width: 720px;
 }
 
-.card > :is(ul, ol) {
+.card > ul:not(.rows) {
   display: grid;
   gap: 6px;
   margin: 0;
@@ -160,6 +160,20 @@ a.row > .icon {
 .row-title.headline {
   font-family: var(--title-font);
   font-weight: 700;
+}
+
+.problems .row {
+  align-items: start;
+  padding-block: 16px;
+}
+
+.problems .row-content {
+  row-gap: 12px;
+}
+
+.problems .row-text {
+  display: grid;
+  gap: 4px;
 }
 
 .thumbnail,

@@ -53,6 +53,12 @@ textarea {
   outline-offset: -1px;
 }
 
+select {
+  padding-right: 44px;
+  background: url('../chevron.svg') no-repeat right 12px center / 22px var(--surface);
+  appearance: none;
+}
+
 textarea {
   display: block;
   resize: vertical;

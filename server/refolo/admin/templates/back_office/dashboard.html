@@ -14,8 +14,6 @@
 {% endblock %}
 
 {% block content %}
-{% set failed_results = results | selectattr(1) | list %}
-{% set passed_results = results | rejectattr(1) | list %}
 <ul class="tiles">
   {{ tile(draft_count, "Draft articles", url_for("admin_articles.index_view", show="draft")) }}
   {{ tile(scheduled_count, "Scheduled articles", url_for("admin_articles.index_view", show="scheduled")) }}
@@ -23,12 +21,12 @@
   {{ tile(member_count, "Members", url_for("admin_members.index_view")) }}
 </ul>
 
-<div class="{{ 'columns' if passed_results else 'stack' }}">
+<div class="{{ 'columns' if passed_checks else 'stack' }}">
   <section class="stack">
     <h2>Needs attention</h2>
-    {% if failed_results %}
-    <ul class="rows">
-      {% for check, problems in failed_results %}
+    {% if failures %}
+    <ul class="rows problems">
+      {% for check, problems in failures %}
       {% set link %}
       {% if check.link_endpoint %}<a class="button tonal" href="{{ url_for(check.link_endpoint) }}">{{ check.link_label }}</a>{% endif %}
       {% endset %}
@@ -43,11 +41,11 @@
     {% endif %}
   </section>
 
-  {% if passed_results %}
+  {% if passed_checks %}
   <section class="stack">
     <h2>In order</h2>
     <ul class="rows">
-      {% for check, problems in passed_results %}
+      {% for check in passed_checks %}
       {{ ui.row(ui.symbol("check", "success"), check.success_title, []) }}
       {% endfor %}
     </ul>
