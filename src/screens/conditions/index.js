@@ -1,3 +1,12 @@
-export const conditionsRoutes = {}
+import { MODAL_OPTIONS } from '../../ui'
+import { ReportConditionsScreen } from './ReportConditionsScreen'
 
-export const ConditionReportList = () => null
+export { ConditionReportList } from './ConditionReportList'
+
+export const conditionsRoutes = {
+  ReportConditions: {
+    screen: ReportConditionsScreen,
+    linking: 'spots/:spotId/report',
+    options: MODAL_OPTIONS
+  }
+}

@@ -1,3 +1,4 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
@@ -9,6 +10,14 @@ export function ContactButton({ ad }) {
   const { t } = useTranslation()
   const contactPoster = useContactPoster()
   const isOnline = useSelector(selectIsOnline)
+  const [isOpening, setIsOpening] = useState(false)
+
+  async function handleContact() {
+    setIsOpening(true)
+    await contactPoster({ subjectType: 'ad', subjectId: ad.id })
+    setIsOpening(false)
+  }
+
   return (
     <>
       <OfflineHint />
@@ -16,7 +25,8 @@ export function ContactButton({ ad }) {
         icon="message-text-outline"
         label={t('market.contact')}
         disabled={!isOnline}
-        onPress={() => contactPoster({ subjectType: 'ad', subjectId: ad.id })}
+        isLoading={isOpening}
+        onPress={handleContact}
       />
     </>
   )
