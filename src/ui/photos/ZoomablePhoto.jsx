@@ -109,7 +109,8 @@ export function ZoomablePhoto({ url, label, size: { width, height }, isZoomed, o
         <Animated.View testID="zoomable-photo" style={[tw`absolute inset-0`, zoomStyle]}>
           <Image
             source={{ uri: url }}
-            alt={label}
+            accessible
+            aria-label={label}
             resizeMode="contain"
             onLoad={() => setLoadStatus('loaded')}
             onError={() => setLoadStatus('failed')}
