@@ -8,6 +8,7 @@ import { useSelector } from 'react-redux'
 
 import { AccountSync } from '../screens/account'
 import { PushListener } from '../screens/alerts'
+import { SeaPrefetcher } from '../screens/sea'
 import { useServices } from '../services'
 import { selectSignInRequestCount } from '../store'
 import { useTheme } from '../styles'
@@ -54,6 +55,7 @@ export function AppNavigation() {
         onReady={handleReady}
       />
       <AccountSync />
+      <SeaPrefetcher />
       {isReady && <PushListener navigationRef={navigationRef} />}
     </>
   )
