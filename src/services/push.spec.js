@@ -1,0 +1,36 @@
+import { checkNotifications, requestNotifications } from 'react-native-permissions'
+
+import * as push from './push'
+
+jest.mock('react-native-permissions', () => require('react-native-permissions/mock'))
+
+it.each([
+  ['granted', 'granted'],
+  ['denied', 'undetermined'],
+  ['blocked', 'denied'],
+  ['unavailable', 'denied']
+])('maps the checked status %s to %s', async (status, expected) => {
+  checkNotifications.mockResolvedValue({ status, settings: {} })
+
+  expect(await push.getPermission()).toBe(expected)
+})
+
+it.each([
+  ['granted', 'granted'],
+  ['denied', 'denied'],
+  ['blocked', 'denied']
+])('maps the requested status %s to %s', async (status, expected) => {
+  requestNotifications.mockResolvedValue({ status, settings: {} })
+
+  expect(await push.requestPermission()).toBe(expected)
+})
+
+it('propagates a native failure', async () => {
+  requestNotifications.mockRejectedValue(new Error('No activity'))
+
+  await expect(push.requestPermission()).rejects.toThrow('No activity')
+})
+
+it('has no token without a transport', async () => {
+  expect(await push.register()).toBeNull()
+})
