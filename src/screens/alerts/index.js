@@ -3,7 +3,9 @@ import { AlertEditorScreen } from './AlertEditorScreen'
 import { AlertsScreen } from './AlertsScreen'
 
 export { CompassSelector } from './CompassSelector'
+export { EmailAlertsRow } from './EmailAlertsRow'
 export { PushListener } from './PushListener'
+export { PushStatusNotice } from './PushStatusNotice'
 export { useAlertCount } from './useAlerts'
 export { usePushStatus } from './usePushStatus'
 

@@ -14,8 +14,8 @@ import {
   useMemberGate
 } from '../../../ui'
 import { AlertRow } from './AlertRow'
-import { EmailAlertsRow } from './EmailAlertsRow'
-import { PushStatusNotice } from './PushStatusNotice'
+import { EmailAlertsRow } from '../EmailAlertsRow'
+import { PushStatusNotice } from '../PushStatusNotice'
 
 export function AlertList({ query }) {
   const { t } = useTranslation()

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { Linking } from 'react-native'
 
-import { useTheme } from '../../../styles'
-import { Button, Notice } from '../../../ui'
-import { usePushStatus } from '../usePushStatus'
+import { useTheme } from '../../styles'
+import { Button, Notice } from '../../ui'
+import { usePushStatus } from './usePushStatus'
 
 /** Explains why alerts cannot reach this phone, and offers the remedy if there is one. */
 export function PushStatusNotice() {

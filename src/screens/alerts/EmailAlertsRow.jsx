@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 
-import { preferencesChanged, selectPreferences, selectUser } from '../../../store'
-import { ListRow, Switch } from '../../../ui'
+import { preferencesChanged, selectPreferences, selectUser } from '../../store'
+import { ListRow, Switch } from '../../ui'
 
 export function EmailAlertsRow() {
   const { t } = useTranslation()
