@@ -79,6 +79,17 @@ test('a refused save keeps the chosen file', async ({ page }) => {
   await expect(page.getByLabel('Cover image')).toHaveValue(/session-kitesurf/)
 })
 
+test('a half-typed schedule does not block a draft', async ({ page }) => {
+  await startArticle(page, 'Not scheduled after all')
+  await page.getByLabel('Scheduled').check()
+  await page.getByLabel('Publish on').pressSequentially('03')
+  await page.getByLabel('Draft').check()
+
+  await save(page)
+
+  await expect(page.getByText('“Not scheduled after all” was saved.')).toBeVisible()
+})
+
 test('a save without a connection can be repeated', async ({ page, context }) => {
   await startArticle(page, 'Written on the ferry')
   await context.setOffline(true)

@@ -29,7 +29,7 @@ def format_date_range(first_day: date, last_day: date) -> str:
 
 def format_age(time: datetime) -> str:
     age = get_current_time() - time
-    if age < timedelta(minutes=1):
+    if age < timedelta(minutes=2):
         return "just now"
     return dates.format_timedelta(-age, threshold=1.5, add_direction=True, locale=LOCALE)
 

@@ -273,6 +273,11 @@ a {
   gap: 8px;
 }
 
+.cluster.centered {
+  justify-content: center;
+  gap: 0 8px;
+}
+
 .standalone {
   display: grid;
   grid-template-columns: minmax(0, 420px);

@@ -68,6 +68,15 @@
   margin-left: auto;
 }
 
+.chips {
+  display: flex;
+  gap: 8px;
+  /* The padding leaves room for the focus ring inside the scroll area. */
+  margin: -4px;
+  padding: 4px;
+  overflow-x: auto;
+}
+
 .chip {
   min-height: 44px;
   padding: 0 16px;
@@ -420,6 +429,16 @@ code {
   font:
     0.9375rem ui-monospace,
     monospace;
+}
+
+@media (max-width: 480px) {
+  a.row > .icon {
+    display: none;
+  }
+
+  .chip {
+    padding: 0 14px;
+  }
 }
 
 @media (min-width: 720px) {

@@ -90,7 +90,7 @@ textarea {
 }
 
 .field .title-input {
-  font: 700 1.25rem var(--title-font);
+  font: 700 clamp(1rem, 2.5vw, 1.125rem) var(--title-font);
 }
 
 .field .code-input {

@@ -21,16 +21,28 @@ function enhanceEditorForm(form) {
   const progressBar = form.querySelector('.form-actions progress')
   let hasUnsavedChanges = false
 
+  function setSaving(isSaving) {
+    saveButton.disabled = isSaving
+    progressBar.hidden = !isSaving
+  }
+
   form.addEventListener('input', () => {
     hasUnsavedChanges = true
   })
+  // A half-typed time in a hidden field would block the submission without any message.
+  form.addEventListener('change', () => {
+    for (const input of form.querySelectorAll('.scheduled-only input')) {
+      input.disabled = !input.checkVisibility()
+    }
+  })
+  // A page restored from the back-forward cache would keep its save button disabled.
+  window.addEventListener('pageshow', () => setSaving(false))
   window.addEventListener('beforeunload', (event) => {
     if (hasUnsavedChanges) event.preventDefault()
   })
   form.addEventListener('submit', async (event) => {
     event.preventDefault()
-    saveButton.disabled = true
-    progressBar.hidden = false
+    setSaving(true)
     const request = await postForm(form.action, new FormData(form), ({ loaded, total }) => {
       progressBar.value = loaded / total
     })
@@ -39,8 +51,7 @@ function enhanceEditorForm(form) {
       window.location.assign(request.getResponseHeader('Location'))
       return
     }
-    saveButton.disabled = false
-    progressBar.hidden = true
+    setSaving(false)
     showErrors(form, readFailure(request))
   })
 }
@@ -62,8 +73,3 @@ function enhanceFileInput(input) {
 
 document.querySelectorAll('form[data-editor]').forEach(enhanceEditorForm)
 document.querySelectorAll('form[data-editor] [data-max-bytes]').forEach(enhanceFileInput)
-
-// A page restored from the back-forward cache would keep its save button disabled.
-window.addEventListener('pageshow', (event) => {
-  if (event.persisted) window.location.reload()
-})

@@ -15,7 +15,7 @@
 {% if admin_view.chip_labels or search_supported %}
 <div class="list-tools">
   {% if admin_view.chip_labels %}
-  <nav class="cluster" aria-label="Filter">
+  <nav class="chips" aria-label="Filter">
     {% for chip, label in admin_view.chip_labels.items() %}
     <a class="chip" href="{{ get_url('.index_view', show=chip, search=search) }}" {% if chip == selected_chip %}aria-current="true"{% endif %}>{{ label }}</a>
     {% endfor %}

@@ -12,10 +12,10 @@
   {{ fields.field(form.code, class="code-input", inputmode="numeric", autocomplete="one-time-code", autofocus=true) }}
   <button class="button">Sign in</button>
 </form>
-<form class="cluster" method="post" action="{{ url_for('.enter_email', url=return_path) }}">
+<form class="cluster centered" method="post" action="{{ url_for('.enter_email', url=return_path) }}">
   {{ ui.csrf_field() }}
   <input type="hidden" name="email" value="{{ email }}">
   <button class="button plain" name="resend">Send a new code</button>
-  <a class="button plain push-end" href="{{ url_for('.enter_email', url=return_path) }}">Change address</a>
+  <a class="button plain" href="{{ url_for('.enter_email', url=return_path) }}">Change address</a>
 </form>
 {% endblock %}

@@ -34,7 +34,7 @@
     <dl class="facts">
       {{ ui.fact("Protocol", "Ecowitt") }}
       {{ stations.setting("Server", host) }}
-      {{ stations.setting("Path", "/data/report/" ~ key) }}
+      {{ stations.setting("Path", "/data/report/" ~ key ~ "/") }}
       {{ stations.setting("Port", port) }}
       {{ ui.fact("Upload interval", "60 seconds") }}
     </dl>
