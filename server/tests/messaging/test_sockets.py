@@ -2,9 +2,11 @@ from datetime import timedelta
 
 import pytest
 import time_machine
-from sqlalchemy import delete, select
+from sqlalchemy import delete, event, select
+from sqlalchemy.exc import OperationalError
 
 from refolo.accounts.models import AuthSession, UserStatus
+from refolo.accounts.service import suspend_user
 from refolo.accounts.tokens import create_session_token
 from refolo.clock import get_current_time
 from refolo.extensions import db
@@ -146,10 +148,10 @@ def test_invalid_text_is_refused(member_socket, thread, text):
     assert (member_socket.get_error_codes(), list_stored_texts()) == (["validation_failed"], [])
 
 
-@pytest.mark.parametrize("event", ["thread:join", "message:send"])
+@pytest.mark.parametrize("event_name", ["thread:join", "message:send"])
 @pytest.mark.parametrize("arguments", [(), ("text",), ([],), ({},), ({"threadId": {}},), (1, 2)])
-def test_malformed_payload_is_refused(member_socket, event, arguments):
-    member_socket.emit(event, *arguments)
+def test_malformed_payload_is_refused(member_socket, event_name, arguments):
+    member_socket.emit(event_name, *arguments)
 
     assert member_socket.get_error_codes() == ["validation_failed"]
 
@@ -162,8 +164,7 @@ def test_error_identifies_refused_message(member_socket, thread):
 
 
 def test_rate_limit_lasts_one_minute(member, member_socket, thread):
-    start_time = get_current_time()
-    with time_machine.travel(start_time, tick=False) as clock:
+    with time_machine.travel(get_current_time(), tick=False) as clock:
         for _ in range(MAX_MESSAGES_PER_MINUTE):
             create_message(thread, member)
         assert member_socket.send_message(thread)["error"]["code"] == "rate_limited"
@@ -196,6 +197,26 @@ def test_disconnection_closes_all_sockets_of_one_user(connect_user, member, peer
     disconnect_user_sockets(member.id)
 
     assert [socket.is_connected() for socket in sockets] == [False, False, True]
+
+
+def test_suspension_closes_socket(member, member_socket):
+    suspend_user(member)
+    db.session.commit()
+
+    assert not member_socket.is_connected()
+
+
+def test_database_outage_is_reported_and_keeps_socket_open(member_socket, thread):
+    def fail_statement(*_arguments):
+        raise OperationalError("SELECT", None, ConnectionError())
+
+    event.listen(db.engine, "before_cursor_execute", fail_statement)
+
+    member_socket.send_message(thread)
+
+    event.remove(db.engine, "before_cursor_execute", fail_statement)
+    assert member_socket.get_error_codes() == ["service_unavailable"]
+    assert member_socket.is_connected()
 
 
 def test_idle_socket_holds_no_database_connection(member_socket, thread):
