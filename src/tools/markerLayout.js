@@ -108,7 +108,7 @@ function placeInOrder(sites, candidatesBySite) {
 /**
  * Returns a box for each of `sites` (`{ x, y, width, height }`: its position and its marker's
  * size), or null where there is no room. A box covers no other box, dot or connecting line, nor
- * the square of `cornerSize` at the bottom right. The first site always chooses first. The result
+ * the square of `cornerSize` at the bottom right. Earlier sites are served first. The result
  * does not depend on where the map is panned to.
  */
 export function layOutMarkers(sites, { viewport, padding, cornerSize }) {
@@ -128,15 +128,15 @@ export function layOutMarkers(sites, { viewport, padding, cornerSize }) {
     ])
   )
 
-  // A site that its neighbours enclosed often fits when it chooses before them.
+  // A site that its neighbours enclosed often fits when it chooses before them. Such a pass is
+  // kept only if no other site loses its marker.
   let order = sites
   let best = new Map()
   for (let pass = 0; pass < MAX_PASS_COUNT && best.size < sites.length; pass += 1) {
     const boxBySite = placeInOrder(order, candidatesBySite)
-    if (boxBySite.size > best.size) best = boxBySite
-    const [first, ...others] = order
     const isPlaced = (site) => boxBySite.has(site)
-    order = [first, ...others.filter((site) => !isPlaced(site)), ...others.filter(isPlaced)]
+    if (boxBySite.size > best.size && [...best.keys()].every(isPlaced)) best = boxBySite
+    order = [...order.filter((site) => !isPlaced(site)), ...order.filter(isPlaced)]
   }
   return sites.map((site) => best.get(site) ?? null)
 }

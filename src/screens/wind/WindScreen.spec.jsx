@@ -200,6 +200,22 @@ describe('location', () => {
   })
 })
 
+it('refits the coast when a banner shrinks the map', async () => {
+  await renderMap()
+
+  fireLayout('map-pane', { width: 390, height: 500 })
+
+  expect(screen.queryByLabelText('Show the whole coast')).toBeNull()
+})
+
+it('keeps the zoom when a banner shrinks the map', async () => {
+  await pressLocate({ status: 'found', coordinate: { latitude: 38.02, longitude: 15.63 } })
+
+  fireLayout('map-pane', { width: 390, height: 500 })
+
+  expect(screen.getByLabelText('Show the whole coast')).toBeOnTheScreen()
+})
+
 it('shows the legend in the chosen unit', async () => {
   await renderMap({ preferences: { units: 'kmh' } })
 

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react'
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react'
 import { useReducedMotion } from 'react-native-reanimated'
 
 import { createRegion, fitRegion } from '../../../tools/mapProjection'
@@ -18,19 +18,21 @@ export function useMapCamera(sites, viewport) {
   const overviewRegion = useMemo(() => fitRegion(sites, viewport, MAP_PADDING), [sites, viewport])
   const overviewScale = viewport.width / overviewRegion.longitudeDelta
   const [scale, setScale] = useState(overviewScale)
-  const fittedScaleRef = useRef(overviewScale)
+  const isZoomedRef = useRef(false)
 
-  const showRegion = (region) =>
-    mapRef.current?.animateToRegion(region, isMotionReduced ? 1 : ANIMATION_DURATION_MS)
+  const showRegion = useCallback(
+    (region) =>
+      mapRef.current?.animateToRegion(region, isMotionReduced ? 1 : ANIMATION_DURATION_MS),
+    [isMotionReduced]
+  )
 
-  const refitOverview = useEffectEvent(() => {
-    if (areClose(scale, fittedScaleRef.current, OVERVIEW_TOLERANCE)) showRegion(overviewRegion)
-    fittedScaleRef.current = overviewScale
-  })
-  useEffect(() => refitOverview(), [overviewRegion])
+  useEffect(() => {
+    if (!isZoomedRef.current) showRegion(overviewRegion)
+  }, [overviewRegion, showRegion])
 
   function handleRegionChange(region) {
     const nextScale = viewport.width / region.longitudeDelta
+    isZoomedRef.current = !areClose(nextScale, overviewScale, OVERVIEW_TOLERANCE)
     setScale((current) => (areClose(nextScale, current, SCALE_TOLERANCE) ? current : nextScale))
   }
 
