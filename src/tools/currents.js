@@ -9,6 +9,8 @@ const MAX_POINT_INTERVAL_MS = 8 * HOUR_MS
 const MAX_SAMPLE_INTERVAL_MS = 90 * MINUTE_MS
 // Beyond the table's ends and in its gaps, the nearest point holds for this long.
 const MAX_HOLD_MS = HOUR_MS
+// A later slack water lies beyond a gap in the table.
+const MAX_SLACK_WAIT_MS = 14 * HOUR_MS
 const SLACK_SPEED_KN = 0.05
 const STEEP_SEA_LIMITS = { windKn: 12, currentKn: 1, angleDeg: 45 }
 
@@ -119,7 +121,9 @@ export function listCurrentEvents({ points }) {
 }
 
 export function findNextSlack(events, now) {
-  return events.find(({ type, time }) => type === 'slack' && time > now)
+  return events.find(
+    ({ type, time }) => type === 'slack' && time > now && time - now <= MAX_SLACK_WAIT_MS
+  )
 }
 
 /** Compares the speeds as they are displayed, with one decimal. */

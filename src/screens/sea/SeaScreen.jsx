@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
-import { useDispatch, useSelector } from 'react-redux'
+import { useDispatch } from 'react-redux'
 
 import {
   filterPorts,
   preferencesChanged,
-  selectPortId,
   usePortCurrent,
   usePortTides,
   usePortWeather,
@@ -30,6 +29,7 @@ import { SeaSkeleton } from './components/SeaSkeleton'
 import { SteepSeaNotice } from './components/SteepSeaNotice'
 import { TideCard } from './components/TideCard'
 import { useCurrentTable } from './components/useCurrentTable'
+import { useSelectedPort } from './components/useSelectedPort'
 import { WarningList } from './components/WarningList'
 import { WeatherTile } from './components/WeatherTile'
 
@@ -39,11 +39,10 @@ export function SeaScreen() {
   const dispatch = useDispatch()
   const navigation = useNavigation()
   const now = useClock()
-  const savedPortId = useSelector(selectPortId)
 
   const spotsQuery = useSpots()
   const ports = filterPorts(spotsQuery.data ?? [])
-  const port = ports.find(({ id }) => id === savedPortId) ?? ports[0]
+  const port = useSelectedPort(spotsQuery.data ?? [])
   const warningsQuery = useWarnings()
   const weatherQuery = usePortWeather(port?.id)
   const currentQuery = usePortCurrent(port?.id)

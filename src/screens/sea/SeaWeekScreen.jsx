@@ -9,6 +9,7 @@ import { createTideEvents } from '../../tools/tides'
 import {
   Card,
   EmptyState,
+  Notice,
   QueryView,
   Screen,
   useClock,
@@ -80,7 +81,12 @@ export function SeaWeekScreen({ route }) {
         <QueryView query={mainQuery} skeleton={<SeaSkeleton />}>
           {() =>
             hasEvents ? (
-              <View style={tw`gap-3`}>{dates.map(renderDay)}</View>
+              <View style={tw`gap-3`}>
+                {queries.some(({ data, error }) => error && !data) && (
+                  <Notice message={t('sea.week.partial')} />
+                )}
+                {dates.map(renderDay)}
+              </View>
             ) : (
               <EmptyState
                 icon="waves"

@@ -65,6 +65,9 @@ export function DayChart({ getValue, now, label, signLabels }) {
   const baselineY = isSigned ? getY(0) : PLOT_HEIGHT
   const nowValue = getValue(now)
   const nowX = getX(now)
+  // The labels stay on the side that the marker is not on.
+  const signLabelPosition =
+    nowX < width / 2 ? { x: width, textAnchor: 'end' } : { x: 4, textAnchor: 'start' }
   const labelStyle = { fontFamily: FONTS.numeric, fontSize: LABEL_SIZE, fill: colors.textMuted }
 
   function renderRun(run) {
@@ -108,10 +111,10 @@ export function DayChart({ getValue, now, label, signLabels }) {
         {isSigned && (
           <G>
             <Line x1={0} x2={width} y1={baselineY} y2={baselineY} stroke={colors.textMuted} />
-            <SvgText x={4} y={LABEL_SIZE} {...labelStyle}>
+            <SvgText {...signLabelPosition} y={LABEL_SIZE} {...labelStyle}>
               {signLabels[0]}
             </SvgText>
-            <SvgText x={4} y={PLOT_HEIGHT - 3} {...labelStyle}>
+            <SvgText {...signLabelPosition} y={PLOT_HEIGHT - 3} {...labelStyle}>
               {signLabels[1]}
             </SvgText>
           </G>

@@ -45,7 +45,7 @@ export function PredictionCard({
           />
         </EventColumns>
         <Text variant="caption" color="textMuted">
-          {footnotes.filter(Boolean).join(' · ')}
+          {footnotes.filter(Boolean).join('\n')}
         </Text>
       </View>
     )
