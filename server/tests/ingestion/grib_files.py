@@ -60,3 +60,12 @@ def encode_message(
 
 def encode_wind(u_values, v_values, **options):
     return encode_message("10u", u_values, **options) + encode_message("10v", v_values, **options)
+
+
+def encode_projected_message():
+    message = eccodes.codes_grib_new_from_samples("polar_stereographic_sfc_grib2")
+    try:
+        eccodes.codes_set(message, "shortName", "10u")
+        return eccodes.codes_get_message(message)
+    finally:
+        eccodes.codes_release(message)

@@ -29,8 +29,6 @@ class GridSampler:
 
     def sample_values(self, grid_values: Values, missing_value: float) -> Values:
         """Leave out masked nodes, such as land in a wave field. NaN is a spot with no value."""
-        if len(grid_values) != self.point_count:
-            raise RefusedFileError(f"it has {len(grid_values)} of {self.point_count} values.")
         node_values = grid_values[self.node_indexes]
         weights = self.weights * (node_values != missing_value)
         with np.errstate(invalid="ignore"):

@@ -57,6 +57,10 @@ class GribReader:
             return
 
         sampler = self.get_sampler(message)
+        # A damaged count would make the decoder allocate gigabytes.
+        value_count = eccodes.codes_get_size(message, "values")
+        if value_count != sampler.point_count:
+            raise RefusedFileError(f"it has {value_count} values for {sampler.point_count} points.")
         missing_value = eccodes.codes_get_double(message, "missingValue")
         values = sampler.sample_values(eccodes.codes_get_values(message), missing_value)
         if parameter in UNIT_VECTOR_BY_PARAMETER:

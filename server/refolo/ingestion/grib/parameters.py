@@ -23,8 +23,9 @@ FIRST_LOCAL_GRIB1_TABLE = 128
 
 Level = tuple[int, int]
 
-# The levels, as (type, value), at which each parameter is imported. None is any level.
+# Wave models put their 10 m wind at the surface.
 GRIB2_WIND_LEVELS = [(GRIB2_HEIGHT, 10), (GRIB2_SURFACE, 0), (GRIB2_SURFACE, 1)]
+# Each parameter has the levels, as (type, value), at which it is imported. None is any level.
 DEFINITION_BY_GRIB2_NUMBERS: dict[tuple[int, ...], tuple[Parameter, list[Level] | None]] = {
     (0, 2, 2): (Parameter.WIND_U, GRIB2_WIND_LEVELS),
     (0, 2, 3): (Parameter.WIND_V, GRIB2_WIND_LEVELS),
