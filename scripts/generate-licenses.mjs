@@ -7,6 +7,7 @@ import { format, resolveConfig } from 'prettier'
 const OUTPUT_PATH = 'src/screens/account/generated/licenses.json'
 const FONT_LICENSE_DIRECTORY = 'assets/font-licenses'
 const LICENSE_FILE_PATTERN = /^licen[cs]e/i
+const RULE_LINE_PATTERN = /^[-=]{3,}$/gm
 // Packages that ship a licence file but name no licence in package.json.
 const LICENSE_BY_PACKAGE = { suncalc: 'BSD-2-Clause' }
 
@@ -15,6 +16,7 @@ const readJson = (filePath) => JSON.parse(readFileSync(filePath, 'utf8'))
 /** Returns unwrapped paragraphs. Hermes stores those that licences share only once. */
 function readParagraphs(filePath) {
   const paragraphs = readFileSync(filePath, 'utf8')
+    .replace(RULE_LINE_PATTERN, '')
     .trim()
     .split(/\n\s*\n/)
   return paragraphs.map((paragraph) => paragraph.trim().replace(/\s+/g, ' '))

@@ -9,7 +9,7 @@ from refolo.pages.texts import ERROR_TEXTS_BY_LANGUAGE, TEXTS_BY_LANGUAGE
     ("path", "expected_title"),
     [
         ("/terms?lang=en", "Community terms"),
-        ("/terms?lang=it", "Termini della community"),
+        ("/terms?lang=it", "Regole della community"),
         ("/privacy?lang=en", "Privacy policy"),
         ("/privacy?lang=it", "Informativa sulla privacy"),
         ("/contact?lang=en", "Contact"),

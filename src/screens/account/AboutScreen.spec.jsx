@@ -7,7 +7,7 @@ it('opens the terms in the current language', async () => {
   Linking.openURL.mockResolvedValueOnce()
   await renderApp({ path: 'about', preferences: { language: 'it' } })
 
-  await userEvent.press(screen.getByRole('link', { name: /Termini/ }))
+  await userEvent.press(screen.getByRole('link', { name: /Regole/ }))
 
   expect(Linking.openURL).toHaveBeenLastCalledWith('http://localhost:8000/terms?lang=it')
 })

@@ -3,6 +3,7 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native'
 import {
   advanceTime,
   createErrorResponse,
+  createPage,
   renderApp,
   setOnline,
   TEST_MEMBER
@@ -16,6 +17,7 @@ const getUploads = (server) =>
 function renderWithAccount(storedValues, preferences) {
   const account = { ...TEST_MEMBER, ...storedValues }
   const routes = {
+    'GET /spots': createPage([{ id: 'gallico', name: 'Gallico', lat: 38.17, lon: 15.64 }]),
     'GET /me': () => account,
     'PATCH /me': ({ body }) => Object.assign(account, body)
   }
@@ -80,11 +82,24 @@ it("keeps a visitor's change on the phone", async () => {
   expect(getUploads(server)).toEqual([])
 })
 
-it('uploads the opt-in to e-mail alerts', async () => {
+it('uploads the opt-out of push notifications', async () => {
   const server = await renderWithAccount()
 
-  fireEvent(screen.getByLabelText('Alerts by e-mail'), 'valueChange', true)
+  fireEvent(screen.getByLabelText('Push notifications'), 'valueChange', false)
   await advanceTime(100)
 
-  expect(getUploads(server)).toEqual([{ emailAlertsEnabled: true }])
+  expect(getUploads(server)).toEqual([{ notificationsEnabled: false }])
+})
+
+it('clears a home spot that the server no longer knows', async () => {
+  const server = await renderWithAccount()
+  server.routes['PATCH /me'] = ({ body }) =>
+    body.homeSpotId ? createErrorResponse(422, 'unknown_spot') : TEST_MEMBER
+  await userEvent.press(screen.getByRole('button', { name: /Home spot/ }))
+
+  await userEvent.press(screen.getByRole('menuitem', { name: 'Gallico' }))
+  await advanceTime(100)
+  await advanceTime(16_000)
+
+  expect(getUploads(server)).toEqual([{ homeSpotId: 'gallico' }, { homeSpotId: null }])
 })

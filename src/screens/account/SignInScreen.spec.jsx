@@ -19,11 +19,7 @@ const SIGN_IN_ROUTES = {
 const getButton = (name) => screen.getByRole('button', { name })
 const getRequests = (server, route) => server.requests.filter((request) => request.route === route)
 const renderSignIn = (routes) =>
-  renderApp({
-    path: 'sign-in',
-    preferences: { language: 'en' },
-    routes: { ...SIGN_IN_ROUTES, ...routes }
-  })
+  renderApp({ path: 'sign-in', routes: { ...SIGN_IN_ROUTES, ...routes } })
 
 function failRequest() {
   throw new TypeError('Network request failed')

@@ -3,30 +3,28 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { preferencesChanged, selectPreferences } from '../../../store'
 import { ListRow, SectionTitle, Switch } from '../../../ui'
+import { EmailAlertsRow, PushStatusNotice } from '../../alerts'
 
 export function NotificationRows() {
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const preferences = useSelector(selectPreferences)
-
-  function renderSwitchRow(key, icon) {
-    const title = t(`account.preferences.${key}`)
-    const handleChange = (isEnabled) => dispatch(preferencesChanged({ [key]: isEnabled }))
-    return (
-      <ListRow
-        icon={icon}
-        title={title}
-        description={t(`account.preferences.${key}Hint`)}
-        trailing={<Switch label={title} value={preferences[key]} onValueChange={handleChange} />}
-      />
-    )
-  }
+  const { notificationsEnabled } = useSelector(selectPreferences)
+  const title = t('account.preferences.push')
+  const handleChange = (value) => dispatch(preferencesChanged({ notificationsEnabled: value }))
 
   return (
     <>
       <SectionTitle>{t('account.preferences.notificationsSection')}</SectionTitle>
-      {renderSwitchRow('notificationsEnabled', 'bell-outline')}
-      {renderSwitchRow('emailAlertsEnabled', 'email-outline')}
+      {notificationsEnabled && <PushStatusNotice />}
+      <ListRow
+        icon="bell-outline"
+        title={title}
+        description={t('account.preferences.pushHint')}
+        trailing={
+          <Switch label={title} value={notificationsEnabled} onValueChange={handleChange} />
+        }
+      />
+      <EmailAlertsRow />
     </>
   )
 }

@@ -14,7 +14,7 @@ export function WelcomeIllustration() {
       preserveAspectRatio="xMidYMax slice"
     >
       <Rect width={360} height={136} fill={colors.primaryContainer} />
-      <Circle cx={286} cy={40} r={16} fill={colors.accent} opacity={0.35} />
+      <Circle cx={286} cy={40} r={16} fill={colors.onHeader} />
       <G fill={colors.primary} opacity={0.22}>
         <Path d="M0 108V62c18-10 30-14 46-4s24 6 40 20 34 22 56 30z" />
         <Path d="M360 108V56c-16 2-26 16-42 18s-26 8-40 16-28 14-46 18z" />

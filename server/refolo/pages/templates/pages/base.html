@@ -2,7 +2,7 @@
 {%- set page_language = language | default("en") -%}
 {%- set labels = {
   "en": {"terms": "Terms", "privacy": "Privacy", "contact": "Contact", "delete-account": "Delete account"},
-  "it": {"terms": "Termini", "privacy": "Privacy", "contact": "Contatti", "delete-account": "Elimina account"},
+  "it": {"terms": "Regole", "privacy": "Privacy", "contact": "Contatti", "delete-account": "Elimina account"},
 }[page_language] -%}
 <!doctype html>
 <html lang="{{ page_language }}">

@@ -1,5 +1,5 @@
 {% extends "pages/bilingual.html" %}
-{% block title %}Termini della community{% endblock %}
+{% block title %}Regole della community{% endblock %}
 {% block content %}
 <h1>{{ self.title() }}</h1>
 <p class="muted">
