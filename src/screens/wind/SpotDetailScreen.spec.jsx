@@ -24,7 +24,8 @@ async function renderSpot({ spot = createBeach(), forecast, history = [], ...opt
       'GET /spots': createPage([spot]),
       'GET /spots/beach/wind': { latest: spot.latestReading, history },
       'GET /spots/beach/forecast': forecast ?? createSpotForecast(),
-      'GET /spots/beach/reports': createPage([])
+      'GET /spots/beach/reports': createPage([]),
+      'GET /me/alerts': createPage([])
     },
     ...options
   })
@@ -189,8 +190,9 @@ describe.each([
     await renderSpot({ user: TEST_MEMBER })
 
     pressButton(label)
+    await advanceTime(100)
 
-    expect(await screen.findByRole('heading', { name: expectedTitle })).toBeOnTheScreen()
+    expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen()
   })
 
   it('is disabled offline', async () => {
