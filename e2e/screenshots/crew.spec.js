@@ -20,7 +20,7 @@ async function signIn(page) {
 
 async function openBoard(page) {
   await page.goto('/community')
-  await page.getByRole('tab', { name: translate('crew.detail.title') }).click()
+  await page.getByRole('tab', { name: translate('community.crew') }).click()
 }
 
 test('board', async ({ page, context }) => {

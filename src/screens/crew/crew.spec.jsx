@@ -64,6 +64,19 @@ describe('the board', () => {
     expect(await screen.findByText('No crew posts yet')).toBeOnTheScreen()
   })
 
+  it('keeps the saved posts, with their age, when a refresh fails', async () => {
+    const server = await renderBoard([POST])
+    await screen.findByText(POST.title)
+    server.routes['GET /crew-posts'] = createErrorResponse(503, 'service_unavailable')
+    await setOnline(false)
+    await advanceTime(60_000)
+
+    await setOnline(true)
+
+    expect(await screen.findByText(/Couldn't refresh.*saved at 00:30/)).toBeOnTheScreen()
+    expect(screen.getByText(POST.title)).toBeOnTheScreen()
+  })
+
   it('disables posting while offline', async () => {
     await renderBoard([POST], TEST_MEMBER)
     await screen.findByText(POST.title)

@@ -37,7 +37,8 @@ export function CrewPostList({ query, posts, isOwnList = false, emptyTitle, empt
             />
           }
         />
-        {posts?.length !== 0 && <FloatingButton {...newPostAction} />}
+        {/* It would cover the button of the empty state or of the error state. */}
+        {posts?.length > 0 && <FloatingButton {...newPostAction} />}
       </View>
       <OfflineHint style={tw`border-t border-divider bg-surface px-4 py-2`} />
     </>
