@@ -6,7 +6,8 @@ import {
   FLOATING_BUTTON_CLEARANCE,
   FloatingButton,
   OfflineHint,
-  QueryList
+  QueryList,
+  QueryView
 } from '../../../ui'
 import { useNewPostAction } from '../useNewPostAction'
 import { CrewPostCard } from './CrewPostCard'
@@ -15,30 +16,37 @@ import { CrewPostSkeleton } from './CrewPostSkeleton'
 export function CrewPostList({ query, posts, isOwnList = false, emptyTitle, emptyMessage }) {
   const { tw } = useTheme()
   const newPostAction = useNewPostAction()
+  const topPadding = isOwnList && tw`pt-4`
+
+  const renderList = () => (
+    <QueryList
+      query={query}
+      items={posts}
+      renderItem={({ item }) => <CrewPostCard post={item} isOwnList={isOwnList} />}
+      contentContainerStyle={[topPadding, { paddingBottom: FLOATING_BUTTON_CLEARANCE }]}
+      empty={
+        <EmptyState
+          icon="account-group-outline"
+          title={emptyTitle}
+          message={emptyMessage}
+          action={newPostAction}
+        />
+      }
+    />
+  )
 
   return (
     <>
       <View style={tw`flex-1`}>
-        <QueryList
+        {/* The compact error state keeps its button clear of the floating one on a small phone. */}
+        <QueryView
+          isCompact
           query={query}
-          items={posts}
-          renderItem={({ item }) => <CrewPostCard post={item} isOwnList={isOwnList} />}
-          contentContainerStyle={[
-            isOwnList && tw`pt-4`,
-            { paddingBottom: FLOATING_BUTTON_CLEARANCE }
-          ]}
-          skeleton={<CrewPostSkeleton cardCount={4} style={isOwnList && tw`pt-4`} />}
-          empty={
-            <EmptyState
-              icon="account-group-outline"
-              title={emptyTitle}
-              message={emptyMessage}
-              action={newPostAction}
-            />
-          }
-        />
-        {/* It would cover the button of the empty state or of the error state. */}
-        {posts?.length > 0 && <FloatingButton {...newPostAction} />}
+          skeleton={<CrewPostSkeleton cardCount={4} style={topPadding} />}
+        >
+          {renderList}
+        </QueryView>
+        {posts?.length !== 0 && <FloatingButton {...newPostAction} />}
       </View>
       <OfflineHint style={tw`border-t border-divider bg-surface px-4 py-2`} />
     </>
