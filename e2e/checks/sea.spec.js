@@ -25,11 +25,11 @@ test('check 7: an imported tide table is listed under the guidance notice', asyn
 
   await page.goto('/sea')
   await page.getByRole('radio', { name: 'Scilla' }).click()
-  await page.getByLabel('High water at 05:31').scrollIntoViewIfNeeded()
+  await page.getByLabel('High water at 05:31, 0.30 m').scrollIntoViewIfNeeded()
 
-  await expect(page.getByLabel('High water at 04:42')).toContainText(/High.*04:42.*0\.31 m/)
-  await expect(page.getByLabel('Low water at 10:55')).toContainText(/Low.*10:55.*-0\.03 m/)
-  await expect(page.getByLabel('High water at 05:31')).toContainText('0.30 m')
+  await expect(page.getByLabel('High water at 04:42, 0.31 m')).toHaveText(/High.*04:42.*0\.31 m/)
+  await expect(page.getByLabel('Low water at 10:55, -0.03 m')).toHaveText(/Low.*10:55.*-0\.03 m/)
+  await expect(page.getByLabel('High water at 05:31, 0.30 m')).toHaveText(/High.*05:31.*0\.30 m/)
   await expect(page.getByText(GUIDANCE)).toBeInViewport()
 })
 

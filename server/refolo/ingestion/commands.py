@@ -26,5 +26,5 @@ def import_file(path: Path, **option_values: Any) -> None:
     log = service.import_file(path, path.name, ImportSource.CLI, ImportOptions(**option_values))
     if log.status is ImportStatus.REFUSED:
         raise click.ClickException(f"Refused {log.file_name}. {log.message}")
-    counts = [f"{count} {name.replace('_', ' ')}" for name, count in log.counts.items()]
-    click.echo(f"Imported {log.file_name}: {', '.join(counts) or '0 records'}.")
+    counts = [f"{name.replace('_', ' ')}: {count}" for name, count in log.counts.items()]
+    click.echo(f"Imported {log.file_name} ({', '.join(counts) or 'no records'}).")

@@ -165,7 +165,7 @@ def test_command_applies_options_and_prints_counts(app, tmp_path):
 
     result = app.test_cli_runner().invoke(args=["import-file", str(path), *options])
 
-    assert (result.exit_code, result.stdout) == (0, "Imported tides.csv: 1 tides.\n")
+    assert (result.exit_code, result.stdout) == (0, "Imported tides.csv (tides: 1).\n")
 
 
 def test_command_exits_with_cause_of_refusal(app, tmp_path):
