@@ -1,6 +1,7 @@
 """Decodes an untrusted image and re-encodes it as an upright JPEG without metadata."""
 
 from dataclasses import dataclass
+from enum import StrEnum
 from io import BytesIO
 from typing import IO
 
@@ -11,23 +12,38 @@ from refolo.errors import InvalidInputError
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 MAX_PIXEL_COUNT = 50_000_000
 MAX_EDGE_PIXELS = 1600
-THUMBNAIL_EDGE_PIXELS = 640
 JPEG_QUALITY = 82
+
+
+class Rendition(StrEnum):
+    """A size in which every image is stored. The value is the suffix of its file name."""
+
+    FULL = ""
+    THUMBNAIL = "-thumbnail"
+    SMALL = "-small"
+
+
+EDGE_PIXELS_BY_RENDITION = {
+    Rendition.FULL: MAX_EDGE_PIXELS,
+    Rendition.THUMBNAIL: 640,
+    Rendition.SMALL: 320,
+}
 
 
 @dataclass(frozen=True)
 class EncodedImage:
-    content: bytes
-    thumbnail_content: bytes
+    content_by_rendition: dict[Rendition, bytes]
     width: int
     height: int
 
 
 def encode_image(stream: IO[bytes]) -> EncodedImage:
     image = decode_image(stream)
-    thumbnail = image.copy()
-    thumbnail.thumbnail((THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS))
-    return EncodedImage(encode_jpeg(image), encode_jpeg(thumbnail), image.width, image.height)
+    content_by_rendition = {
+        rendition: encode_jpeg(image, edge_pixels)
+        for rendition, edge_pixels in EDGE_PIXELS_BY_RENDITION.items()
+    }
+    return EncodedImage(content_by_rendition, image.width, image.height)
 
 
 def decode_image(stream: IO[bytes]) -> Image.Image:
@@ -59,7 +75,9 @@ def read_upright_pixels(stream: IO[bytes]) -> Image.Image:
         return source.convert("RGBA")
 
 
-def encode_jpeg(image: Image.Image) -> bytes:
+def encode_jpeg(image: Image.Image, max_edge_pixels: int) -> bytes:
+    resized_image = image.copy()
+    resized_image.thumbnail((max_edge_pixels, max_edge_pixels))
     output = BytesIO()
-    image.save(output, "JPEG", quality=JPEG_QUALITY, optimize=True)
+    resized_image.save(output, "JPEG", quality=JPEG_QUALITY, optimize=True)
     return output.getvalue()

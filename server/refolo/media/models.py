@@ -19,7 +19,7 @@ class MediaFile(Base):
     kind: Mapped[MediaKind]
     # The uploading member. NULL for the magazine's own files.
     user_id: Mapped[str | None] = mapped_column(ForeignKey("users.id"), index=True)
-    # Includes the thumbnail of an image.
+    # For an image, the sum of its renditions.
     byte_count: Mapped[int] = mapped_column(BigInteger)
     width: Mapped[int | None]
     height: Mapped[int | None]

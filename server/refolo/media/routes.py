@@ -12,7 +12,7 @@ from refolo.media import service, storage
 from refolo.media.schemas import PhotoSchema, PhotoUploadSchema
 
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
-FILE_NAME_PATTERN = re.compile(r"[0-9a-f]{32}(-thumbnail)?\.(jpg|mp4|pdf)")
+FILE_NAME_PATTERN = re.compile(r"[0-9a-f]{32}(-thumbnail|-small)?\.(jpg|mp4|pdf)")
 FILE_CACHE_LIFETIME = timedelta(days=365)
 
 blueprint = ApiBlueprint("media", __name__)

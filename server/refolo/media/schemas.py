@@ -5,7 +5,7 @@ from marshmallow import fields, validate
 
 from refolo.api.schemas import BaseSchema, Text
 from refolo.media.models import MediaFile
-from refolo.media.service import get_media_url, get_thumbnail_url
+from refolo.media.service import get_media_url, get_small_image_url, get_thumbnail_url
 
 
 class MediaUrl(fields.String):
@@ -20,6 +20,13 @@ class ThumbnailUrl(fields.String):
 
     def _serialize(self, value: MediaFile | None, *args: Any, **kwargs: Any) -> str | None:
         return None if value is None else get_thumbnail_url(value)
+
+
+class SmallImageUrl(fields.String):
+    """Serialises a MediaFile as the URL of its smallest rendition."""
+
+    def _serialize(self, value: MediaFile | None, *args: Any, **kwargs: Any) -> str | None:
+        return None if value is None else get_small_image_url(value)
 
 
 def create_photo_url_field(**options: Any) -> Text:

@@ -17,7 +17,7 @@ from refolo.errors import ConflictError, InvalidInputError
 from refolo.extensions import db
 from refolo.media import storage
 from refolo.media.errors import FileTooLargeError
-from refolo.media.images import encode_image
+from refolo.media.images import Rendition, encode_image
 from refolo.media.models import MediaFile, MediaKind
 
 MAX_UPLOAD_BYTES = 8 * 1024 * 1024
@@ -27,25 +27,26 @@ UNATTACHED_UPLOAD_LIFETIME = timedelta(days=7)
 EXTENSION_BY_KIND = {MediaKind.IMAGE: "jpg", MediaKind.VIDEO: "mp4", MediaKind.PDF: "pdf"}
 
 
-def get_file_name(media: MediaFile) -> str:
-    return f"{media.id}.{EXTENSION_BY_KIND[media.kind]}"
-
-
-def get_thumbnail_file_name(media: MediaFile) -> str:
-    return f"{media.id}-thumbnail.jpg"
+def get_file_name(media: MediaFile, rendition: Rendition = Rendition.FULL) -> str:
+    return f"{media.id}{rendition}.{EXTENSION_BY_KIND[media.kind]}"
 
 
 def get_media_path(media: MediaFile) -> Path:
     return storage.get_file_path(get_file_name(media))
 
 
-def get_media_url(media: MediaFile) -> str:
-    return f"{get_config().public_url}/media/{get_file_name(media)}"
+def get_media_url(media: MediaFile, rendition: Rendition = Rendition.FULL) -> str:
+    return f"{get_config().public_url}/media/{get_file_name(media, rendition)}"
 
 
 def get_thumbnail_url(media: MediaFile) -> str:
     """Return the URL of the 640-pixel version of an image."""
-    return f"{get_config().public_url}/media/{get_thumbnail_file_name(media)}"
+    return get_media_url(media, Rendition.THUMBNAIL)
+
+
+def get_small_image_url(media: MediaFile) -> str:
+    """Return the URL of the 320-pixel version of an image."""
+    return get_media_url(media, Rendition.SMALL)
 
 
 def store_upload(stream: IO[bytes], user: User) -> MediaFile:
@@ -58,9 +59,9 @@ def store_upload(stream: IO[bytes], user: User) -> MediaFile:
 
 
 def store_image(stream: IO[bytes], user: User | None = None) -> MediaFile:
-    """Re-encode an image and store it with its thumbnail. `user` is None for the magazine."""
+    """Re-encode an image and store its renditions. `user` is None for the magazine."""
     image = encode_image(stream)
-    byte_count = len(image.content) + len(image.thumbnail_content)
+    byte_count = sum(map(len, image.content_by_rendition.values()))
     if user is not None:
         check_quota(user, byte_count)
 
@@ -73,8 +74,8 @@ def store_image(stream: IO[bytes], user: User | None = None) -> MediaFile:
     )
     db.session.add(media)
     db.session.flush()
-    storage.write_file(get_file_name(media), BytesIO(image.content))
-    storage.write_file(get_thumbnail_file_name(media), BytesIO(image.thumbnail_content))
+    for rendition, content in image.content_by_rendition.items():
+        storage.write_file(get_file_name(media, rendition), BytesIO(content))
     return media
 
 
@@ -118,9 +119,9 @@ def resolve_own_photos(user: User, urls: Sequence[str]) -> list[MediaFile]:
 def delete_media(media: MediaFile) -> None:
     """Delete the row now, and its files once the transaction commits."""
     db.session.delete(media)
-    storage.delete_file_after_commit(get_file_name(media))
-    if media.kind == MediaKind.IMAGE:
-        storage.delete_file_after_commit(get_thumbnail_file_name(media))
+    renditions = list(Rendition) if media.kind == MediaKind.IMAGE else [Rendition.FULL]
+    for rendition in renditions:
+        storage.delete_file_after_commit(get_file_name(media, rendition))
 
 
 def build_attachment_filter() -> ColumnElement[bool]:

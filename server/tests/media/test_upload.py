@@ -10,7 +10,12 @@ from sqlalchemy import func, select
 
 from refolo.extensions import db
 from refolo.media.models import MediaFile
-from refolo.media.service import MAX_UPLOAD_BYTES, MEMBER_QUOTA_BYTES
+from refolo.media.service import (
+    MAX_UPLOAD_BYTES,
+    MEMBER_QUOTA_BYTES,
+    get_small_image_url,
+    store_image,
+)
 from tests.media.factories import create_image_bytes, create_photo
 from tests.support.client import run_concurrently
 
@@ -58,6 +63,12 @@ def test_thumbnail_is_640_pixels_long(client, upload_photo):
     response = upload_photo(create_image_bytes((1600, 1200)))
 
     assert download_image(client, response.json["thumbnailUrl"]).size == (640, 480)
+
+
+def test_small_rendition_is_320_pixels_long(client):
+    photo = store_image(BytesIO(create_image_bytes((1600, 1200))))
+
+    assert download_image(client, get_small_image_url(photo)).size == (320, 240)
 
 
 def test_small_photo_is_not_enlarged(client, upload_photo):
