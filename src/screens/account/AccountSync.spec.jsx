@@ -17,7 +17,7 @@ const getUploads = (server) =>
 function renderWithAccount(storedValues, preferences) {
   const account = { ...TEST_MEMBER, ...storedValues }
   const routes = {
-    'GET /spots': createPage([{ id: 'gallico', name: 'Gallico', lat: 38.17, lon: 15.64 }]),
+    'GET /spots': createPage([{ id: 'gallico', name: 'Gallico', latestReading: null }]),
     'GET /me': () => account,
     'PATCH /me': ({ body }) => Object.assign(account, body)
   }
