@@ -110,3 +110,26 @@ test('a double tap zooms a photo', async ({ page }) => {
 
   await expect.poll(async () => (await photo.boundingBox()).width).toBe(390 * 2.5)
 })
+
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true })
+
+  test('a pinch zooms a photo', async ({ page, context }) => {
+    await page.goto('/ads/ad-dinghy')
+    await getButton(page, 'Enlarge photo 1 of 1').click()
+    const photo = page.getByTestId('zoomable-photo')
+    await photo.hover()
+    const devTools = await context.newCDPSession(page)
+    const sendTouches = (type, offsets) =>
+      devTools.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints: offsets.map((offset, id) => ({ id, x: 195 + offset, y: 420 }))
+      })
+
+    await sendTouches('touchStart', [-30, 30])
+    for (const offset of [45, 60, 90, 120, 150]) await sendTouches('touchMove', [-offset, offset])
+    await sendTouches('touchEnd', [])
+
+    await expect.poll(async () => (await photo.boundingBox()).width).toBeGreaterThan(390 * 1.5)
+  })
+})

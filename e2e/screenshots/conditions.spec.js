@@ -52,5 +52,6 @@ test('form during the cooldown', async ({ page }) => {
   await signIn(page)
   await overrideResponse(page, `${SPOT_PATH}/report-cooldown`, { remainingSeconds: 720 })
   await page.goto(`${SPOT_PATH}/report`)
+  await page.getByText(/12 min/).waitFor()
   await saveScreenshot(page, 'report-conditions-cooldown')
 })

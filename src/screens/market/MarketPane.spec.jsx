@@ -1,6 +1,13 @@
 import { screen, userEvent } from '@testing-library/react-native'
 
-import { advanceTime, createPage, renderApp, setOnline, TEST_MEMBER } from '../../../dev/testing'
+import {
+  advanceTime,
+  createErrorResponse,
+  createPage,
+  renderApp,
+  setOnline,
+  TEST_MEMBER
+} from '../../../dev/testing'
 import { createAd } from '../../../dev/testing/ads'
 
 const getButton = (name) => screen.getByRole('button', { name })
@@ -46,6 +53,18 @@ it('opens a listed ad before the server answers', async () => {
   await userEvent.press(getButton(/Freeride kite/))
 
   expect(screen.getByText('With bar and bag.')).toBeOnTheScreen()
+})
+
+it('keeps showing ads with their age when a refresh fails', async () => {
+  const server = await renderMarket([createAd()])
+  server.routes['GET /ads'] = createErrorResponse(503, 'service_unavailable')
+
+  await setOnline(false)
+  await advanceTime(60_000)
+  await setOnline(true)
+
+  expect(await screen.findByText(/^Couldn't refresh. Showing what was saved/)).toBeOnTheScreen()
+  expect(getButton(/Freeride kite/)).toBeOnTheScreen()
 })
 
 it('asks a visitor to sign in before posting', async () => {

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { Keyboard } from 'react-native'
 import { shallowEqual, useDispatch, useStore } from 'react-redux'
 
 import { cacheAd, draftDeleted, draftSaved, saveAd, selectDraft } from '../../store'
@@ -10,7 +11,7 @@ import { createAdDraft, getAdDraftKey, toAdContent } from './adDraft'
 const getPhotoIds = (photos) => photos.map((photo) => photo.id)
 
 /** The state of the editor for `ad`, or for a new ad. Every change is kept on the phone. */
-export function useAdEditor(ad, onSaved) {
+export function useAdEditor(ad, { onSaved, onInvalid }) {
   const { language } = useTranslation().i18n
   const dispatch = useDispatch()
   const store = useStore()
@@ -41,6 +42,7 @@ export function useAdEditor(ad, onSaved) {
 
   async function save(validValues, isPublishing) {
     const content = toAdContent(validValues, photos, language)
+    Keyboard.dismiss()
     setSubmission({ isPending: true })
     try {
       const savedAd = await dispatch(
@@ -63,7 +65,8 @@ export function useAdEditor(ad, onSaved) {
     hasChanges,
     isRestored: restoredDraft !== undefined,
     submission,
-    submit: (isPublishing) => handleSubmit((validValues) => save(validValues, isPublishing))(),
+    submit: (isPublishing) =>
+      handleSubmit((validValues) => save(validValues, isPublishing), onInvalid)(),
     deleteDraft: () => dispatch(draftDeleted(draftKey))
   }
 }

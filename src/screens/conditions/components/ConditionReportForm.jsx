@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
+import { useRef } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
@@ -45,6 +46,7 @@ export function ConditionReportForm({ spot }) {
   const { formatDuration } = useFormat()
   const navigation = useNavigation()
   const { showMessage } = useFeedback()
+  const scrollViewRef = useRef(null)
   const idempotencyKey = useIdempotencyKey()
   const cooldownMs = useReportCooldown(spot.id)
   const uploads = usePhotoUploads()
@@ -70,6 +72,11 @@ export function ConditionReportForm({ spot }) {
     if (navigation.isFocused()) navigation.goBack()
   }
 
+  function handleInvalid(errors) {
+    // These fields cannot receive the focus, which would scroll them into view.
+    if (errors.seaState || errors.dir) scrollViewRef.current.scrollTo({ y: 0 })
+  }
+
   const footer = (
     <>
       {isCoolingDown && (
@@ -84,14 +91,14 @@ export function ConditionReportForm({ spot }) {
         error={isCoolingDown ? undefined : creation.error}
         disabled={isCoolingDown || !uploads.isComplete}
         isLoading={formState.isSubmitting}
-        onPress={handleSubmit(submitReport)}
+        onPress={handleSubmit(submitReport, handleInvalid)}
       />
     </>
   )
 
   return (
     <Screen isModal title={t('conditions.formTitle')} footer={footer}>
-      <FormScrollView>
+      <FormScrollView ref={scrollViewRef}>
         <Text variant="title" role="heading">
           {t('conditions.question', { spotName: spot.name })}
         </Text>

@@ -1,14 +1,17 @@
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
 import { INPUT_LIMITS } from '../../../store'
+import { useTheme } from '../../../styles'
 import { formatPrice, parsePrice } from '../../../tools/prices'
-import { ChipGroup, SelectField, TextField } from '../../../ui'
+import { ChipGroup, SelectField, Text, TextField } from '../../../ui'
 
 const LIMITS = INPUT_LIMITS.AdInput
 
-export function AdFields({ control, isEditable }) {
+export function AdFields({ control }) {
   const { t, i18n } = useTranslation()
+  const { tw } = useTheme()
   const category = useController({
     control,
     name: 'category',
@@ -22,8 +25,7 @@ export function AdFields({ control, isEditable }) {
     control,
     name,
     label: t(`market.fields.${name}`),
-    limits: LIMITS[name],
-    editable: isEditable
+    limits: LIMITS[name]
   })
 
   function validatePrice(text) {
@@ -46,13 +48,16 @@ export function AdFields({ control, isEditable }) {
         onChange={category.field.onChange}
         error={category.fieldState.error?.message}
       />
-      <ChipGroup
-        isWrapped
-        label={t('market.fields.condition')}
-        options={toOptions(LIMITS.condition.enum, 'market.conditions')}
-        value={condition.field.value}
-        onChange={condition.field.onChange}
-      />
+      <View style={tw`flex-row flex-wrap items-center justify-between gap-x-3 pl-1`}>
+        <Text color="textMuted">{t('market.fields.condition')}</Text>
+        <ChipGroup
+          isWrapped
+          label={t('market.fields.condition')}
+          options={toOptions(LIMITS.condition.enum, 'market.conditions')}
+          value={condition.field.value}
+          onChange={condition.field.onChange}
+        />
+      </View>
       <TextField
         {...getTextFieldProps('price')}
         inputMode="decimal"

@@ -21,6 +21,8 @@ import { useAdEditor } from '../useAdEditor'
 import { AdFields } from './AdFields'
 import { LeaveEditorSheet } from './LeaveEditorSheet'
 
+const READ_ONLY_STYLE = { pointerEvents: 'none' }
+
 export function AdForm({ title, ad, onReset }) {
   const { t } = useTranslation()
   const { tw } = useTheme()
@@ -28,8 +30,9 @@ export function AdForm({ title, ad, onReset }) {
   const { askConfirmation, showMessage } = useFeedback()
   const { runAsMember } = useMemberGate()
   const isOnline = useSelector(selectIsOnline)
-  const editor = useAdEditor(ad, handleSaved)
+  const editor = useAdEditor(ad, { onSaved: handleSaved, onInvalid: handleInvalid })
   const { uploads, submission } = editor
+  const scrollViewRef = useRef(null)
   const isSavedRef = useRef(false)
   const [leaveAction, setLeaveAction] = useState(null)
   const isUnpublished = !ad || ad.status === 'draft'
@@ -47,6 +50,11 @@ export function AdForm({ title, ad, onReset }) {
     if (!navigation.isFocused()) return
     if (ad) navigation.goBack()
     else navigation.replace('Ad', { adId: savedAd.id })
+  }
+
+  function handleInvalid(errors) {
+    // An invalid text field receives the focus, which the category cannot.
+    if (errors.category) scrollViewRef.current.scrollTo({ y: 0 })
   }
 
   function handleLeave(choice) {
@@ -79,7 +87,8 @@ export function AdForm({ title, ad, onReset }) {
 
   return (
     <Screen isModal title={title} footer={footer}>
-      <FormScrollView>
+      {/* An edit made while the request is pending would not be saved. */}
+      <FormScrollView ref={scrollViewRef} style={submission.isPending && READ_ONLY_STYLE}>
         {editor.isRestored && (
           <Notice tone="info" icon="history" message={t('market.editor.restored')}>
             <Button
@@ -97,7 +106,7 @@ export function AdForm({ title, ad, onReset }) {
             uploads.photos.length > 1 ? 'market.editor.coverHint' : 'market.editor.photoHint'
           )}
         />
-        <AdFields control={editor.control} isEditable={!submission.isPending} />
+        <AdFields control={editor.control} />
         {isUnpublished && (
           <Button
             variant="tonal"

@@ -28,6 +28,8 @@ export function AdList({ query, ItemComponent, empty, contentStyle, ...listProps
     disabled: !isOnline,
     onPress: () => runAsMember(() => navigation.navigate('AdEditor'))
   }
+  // The floating button would cover the empty state's button or the error state's retry.
+  const hasInlineButton = query.data ? query.data.length === 0 : query.error && isOnline
 
   function openAd(ad) {
     dispatch(cacheAd(ad, query.savedAt))
@@ -44,7 +46,7 @@ export function AdList({ query, ItemComponent, empty, contentStyle, ...listProps
           renderItem={({ item }) => <ItemComponent ad={item} onPress={() => openAd(item)} />}
           {...listProps}
         />
-        {query.data?.length !== 0 && <FloatingButton {...postAction} />}
+        {!hasInlineButton && <FloatingButton {...postAction} />}
       </View>
       <OfflineHint style={tw`border-t border-divider bg-surface px-4 py-2`} />
     </>
