@@ -26,6 +26,7 @@ for (const { name, path, apiPath } of LIST_SCREENS) {
     for (const state of ['loading', 'error', 'empty']) {
       await overrideResponse(page, apiPath, state === 'empty' ? EMPTY_PAGE : state)
       await page.goto(path)
+      await expect(page.getByRole('heading').first()).toBeVisible()
       await saveScreenshot(page, `${name}-${state}`)
     }
   })
@@ -35,8 +36,8 @@ test('news feed', async ({ page, context }) => {
   await page.goto('/')
   await expect(page.getByText(/^Forty boats ride/)).toBeVisible()
   await saveScreenshot(page, 'news')
-  await page.getByRole('radio', { name: translate('news.categories.wind_sports') }).click()
   await context.setOffline(true)
+  await page.getByRole('radio', { name: translate('news.categories.wind_sports') }).click()
   await saveScreenshot(page, 'news-category-offline')
 })
 
@@ -60,6 +61,7 @@ test('article', async ({ page }) => {
   await scrollTo(page.getByText('Standings after two races'))
   await saveScreenshot(page, 'article-end')
   await page.goto('/articles/why-pellaro-blows')
+  await expect(page.getByText(translate('news.article.related'))).toBeVisible()
   await scrollTo(page.getByText('Three signs of a good day'))
   await saveScreenshot(page, 'article-list')
 })
@@ -67,8 +69,8 @@ test('article', async ({ page }) => {
 test('article states', async ({ page }) => {
   await page.goto('/articles/antifouling-test')
   await saveScreenshot(page, 'article-not-found')
-  await overrideResponse(page, '/articles/night-watch', 'loading')
-  await page.goto('/articles/night-watch')
+  await overrideResponse(page, '/articles/spring-regatta-preview', 'loading')
+  await page.goto('/articles/spring-regatta-preview')
   await saveScreenshot(page, 'article-loading')
 })
 

@@ -59,14 +59,11 @@ it('opens a web link in the browser', async () => {
 })
 
 it('opens a refolo link inside the app', async () => {
-  await renderArticle(
-    { bodyMd: '[Archive](refolo://editions)' },
-    { 'GET /editions': createPage([]) }
-  )
+  await renderArticle({ bodyMd: '[Watch](refolo://videos)' }, { 'GET /videos': createPage([]) })
 
-  await pressLink('Archive')
+  await pressLink('Watch')
 
-  expect(await screen.findByText('The newsstand is empty')).toBeOnTheScreen()
+  expect(await screen.findByText('No videos yet')).toBeOnTheScreen()
 })
 
 it('explains a link that no app can open', async () => {

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { magazineApi, OFFLINE_POLICY, usePagedQuery } from '../../store'
 import { ChipGroup, EmptyState, HeaderButton, QueryList, Screen } from '../../ui'
 import { HomeSpotStrip } from '../wind'
 import { ArticleRow } from './components/ArticleRow'
 import { FeedSkeleton } from './components/FeedSkeleton'
 import { LeadStory } from './components/LeadStory'
+import { useFeed } from './hooks/useFeed'
 
 const CATEGORIES = [
   'regattas',
@@ -26,11 +26,7 @@ export function NewsScreen() {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const [category, setCategory] = useState(undefined)
-  const feed = usePagedQuery(
-    magazineApi.endpoints.listArticlePages,
-    { category },
-    { offline: category ? OFFLINE_POLICY.public : OFFLINE_POLICY.essential }
-  )
+  const feed = useFeed(category)
 
   const categoryOptions = [
     { value: undefined, label: t('common.all') },

@@ -50,6 +50,17 @@ describe('feed', () => {
     expect(await screen.findByText('Forty boats start')).toBeOnTheScreen()
   })
 
+  it('filters the loaded stories when a category cannot be fetched', async () => {
+    const server = await renderFeed(createPage([RACE_ARTICLE, CLUB_ARTICLE]))
+    await screen.findByText('Forty boats start')
+    server.routes['GET /articles'] = () => Promise.reject(new TypeError('Network request failed'))
+
+    fireEvent.press(screen.getByRole('radio', { name: 'Clubs' }))
+
+    expect(await screen.findByText('Clubhouse reopens')).toBeOnTheScreen()
+    expect(screen.queryByText('Forty boats start')).not.toBeOnTheScreen()
+  })
+
   it('retries after a failure', async () => {
     const server = await renderFeed(createErrorResponse(503, 'service_unavailable'))
     const retryButton = await screen.findByRole('button', { name: 'Try again' })

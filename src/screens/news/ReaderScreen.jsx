@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'react-redux'
 
@@ -12,7 +12,10 @@ export function ReaderScreen({ route }) {
   const { t } = useTranslation()
   const store = useStore()
   // Read once, so that the screen keeps its edition when the file turns out to be missing.
-  const [cachedEdition] = useState(() => selectCachedEdition(store.getState(), editionId))
+  const cachedEdition = useMemo(
+    () => selectCachedEdition(store.getState(), editionId),
+    [store, editionId]
+  )
   const query = useCachedQuery(
     api.endpoints.getEdition,
     { editionId },
@@ -23,7 +26,7 @@ export function ReaderScreen({ route }) {
   return (
     <Screen title={edition?.title ?? t('news.newsstand.title')}>
       <QueryView query={{ ...query, data: edition }} skeleton={<EditionSkeleton />}>
-        {() => <EditionReader edition={edition} />}
+        {() => <EditionReader key={editionId} edition={edition} />}
       </QueryView>
     </Screen>
   )
