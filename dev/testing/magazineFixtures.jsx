@@ -68,10 +68,14 @@ export function stallTransfer({ write, signal }) {
   })
 }
 
-/** Exposes its props to `fireEvent`, and reports each `setPage` as a page change. */
-export function TestPdfView({ ref, ...props }) {
-  useImperativeHandle(ref, () => ({ setPage: props.onPageChange }))
-  return <View testID="pdf-view" {...props} />
+/** Returns a PDF service whose view exposes its props to `fireEvent` and records `setPage`. */
+export function createTestPdfService() {
+  const setPage = jest.fn()
+  function PdfView({ ref, ...props }) {
+    useImperativeHandle(ref, () => ({ setPage }))
+    return <View testID="pdf-view" {...props} />
+  }
+  return { PdfView, setPage }
 }
 
 /** Returns a video service whose view exposes its props to `fireEvent` and records `seek`. */

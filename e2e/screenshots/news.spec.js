@@ -81,6 +81,7 @@ test('videos', async ({ page }) => {
   await expect(page.getByText('0:03')).toBeVisible()
   await getButton(page, 'news.player.pause').click()
   await saveScreenshot(page, 'player')
+  await page.addStyleTag({ content: '#root { max-width: none }' })
   await page.setViewportSize({ width: 844, height: 390 })
   await saveScreenshot(page, 'player-landscape')
 })

@@ -24,6 +24,12 @@ export function EditionPages({ edition, uri, onError }) {
   const handlePageChange = (nextPageNumber) =>
     dispatch(editionPageChanged({ editionId, pageNumber: nextPageNumber }))
 
+  function goToPage(nextPageNumber) {
+    // The view reports a page only once it shows it, which would lose a quick second tap.
+    handlePageChange(nextPageNumber)
+    viewRef.current.setPage(nextPageNumber)
+  }
+
   return (
     <>
       <PdfView
@@ -45,7 +51,7 @@ export function EditionPages({ edition, uri, onError }) {
             color="primary"
             label={t('news.reader.previousPage')}
             disabled={pageNumber === 1}
-            onPress={() => viewRef.current.setPage(pageNumber - 1)}
+            onPress={() => goToPage(pageNumber - 1)}
           />
           <View style={tw`flex-1`}>
             <Slider
@@ -54,7 +60,7 @@ export function EditionPages({ edition, uri, onError }) {
               max={pageCount}
               labels={[t('news.reader.page')]}
               formatValue={() => pageIndicator}
-              onChange={([nextPageNumber]) => viewRef.current.setPage(nextPageNumber)}
+              onChange={([nextPageNumber]) => goToPage(nextPageNumber)}
             />
           </View>
           <IconButton
@@ -62,7 +68,7 @@ export function EditionPages({ edition, uri, onError }) {
             color="primary"
             label={t('news.reader.nextPage')}
             disabled={pageNumber === pageCount}
-            onPress={() => viewRef.current.setPage(pageNumber + 1)}
+            onPress={() => goToPage(pageNumber + 1)}
           />
         </View>
       </View>
