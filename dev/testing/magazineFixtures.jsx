@@ -11,6 +11,7 @@ export const createArticle = (overrides) => ({
   readingMinutes: 4,
   coverUrl: 'https://refolo.example/media/cover.jpg',
   thumbUrl: 'https://refolo.example/media/cover-thumbnail.jpg',
+  smallImageUrl: 'https://refolo.example/media/cover-small.jpg',
   imageUrls: ['https://refolo.example/media/cover.jpg'],
   ...overrides
 })

@@ -1,7 +1,7 @@
 import { API_URL, createMember, expect, SIGN_IN_CODE, test } from '../support'
 
 const MAX_FIRST_SCREEN_BYTES = 250_000
-const RENDERED_STORY_COUNT = 8
+const FIRST_PAGE_STORY_COUNT = 10
 
 const getButton = (page, name) => page.getByRole('button', { name })
 
@@ -45,7 +45,9 @@ test('the first news screen transfers under 250 KB', async ({ page }) => {
   await page.goto('/')
 
   // The list renders a few rows beyond the screen, and their thumbnails count too.
-  await expect(page.locator('img[src*="/media/"]').nth(RENDERED_STORY_COUNT - 1)).toBeAttached()
+  await expect(
+    page.locator('img[src$="-small.jpg"]').nth(FIRST_PAGE_STORY_COUNT - 1)
+  ).toBeAttached()
   const sizes = await Promise.all(requests.map((request) => request.sizes()))
   const byteCount = sizes.reduce(
     (total, size) => total + size.responseHeadersSize + size.responseBodySize,

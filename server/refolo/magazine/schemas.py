@@ -7,7 +7,7 @@ from refolo.api.schemas import BaseSchema, Text, UtcDateTime
 from refolo.context import get_config
 from refolo.magazine.markdown import extract_outline
 from refolo.magazine.models import Article, ArticleCategory, FavouriteType
-from refolo.media.schemas import MediaUrl, ThumbnailUrl
+from refolo.media.schemas import MediaUrl, SmallImageUrl, ThumbnailUrl
 from refolo.media.service import get_media_url
 
 
@@ -37,6 +37,9 @@ class ArticleSchema(BaseSchema):
     )
     cover_url = MediaUrl(attribute="cover", required=True, dump_only=True, allow_none=True)
     thumb_url = ThumbnailUrl(attribute="cover", required=True, dump_only=True, allow_none=True)
+    small_image_url = SmallImageUrl(
+        attribute="cover", required=True, dump_only=True, allow_none=True
+    )
     image_urls = fields.Function(
         list_image_urls, required=True, metadata={"type": "array", "items": {"type": "string"}}
     )

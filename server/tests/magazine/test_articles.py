@@ -4,7 +4,7 @@ import pytest
 import time_machine
 
 from refolo.magazine.models import ArticleCategory
-from refolo.media.service import get_media_url, get_thumbnail_url
+from refolo.media.service import get_media_url, get_small_image_url, get_thumbnail_url
 from tests.magazine.factories import ArticleFactory, get_time_in
 from tests.media.factories import create_photo
 
@@ -27,6 +27,7 @@ def test_feed_item_carries_text_and_thumbnail(client):
 
     assert item["bodyMd"] == "The **whole** text."
     assert item["thumbUrl"] == get_thumbnail_url(article.cover)
+    assert item["smallImageUrl"] == get_small_image_url(article.cover)
 
 
 def test_feed_filters_by_category(client):

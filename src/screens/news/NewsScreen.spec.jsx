@@ -16,7 +16,11 @@ describe('feed', () => {
 
     const imageUrls = screen.UNSAFE_getAllByType(Image).map((image) => image.props.source.uri)
 
-    expect(imageUrls).toEqual([RACE_ARTICLE.thumbUrl, CLUB_ARTICLE.thumbUrl])
+    expect(imageUrls).toEqual([
+      RACE_ARTICLE.smallImageUrl,
+      RACE_ARTICLE.thumbUrl,
+      CLUB_ARTICLE.smallImageUrl
+    ])
   })
 
   it('filters by the selected category', async () => {

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next'
-import { Image, ScrollView, View } from 'react-native'
+import { ScrollView, View } from 'react-native'
 
 import { useTheme } from '../../../styles'
-import { Avatar, Picture, Text, useFormat } from '../../../ui'
+import { Avatar, Text, useFormat } from '../../../ui'
 import { ArticleBody } from './ArticleBody'
 import { CategoryLabel } from './CategoryLabel'
+import { ProgressivePicture } from './ProgressivePicture'
 import { RelatedArticles } from './RelatedArticles'
 
 export function ArticleContent({ article }) {
@@ -19,10 +20,11 @@ export function ArticleContent({ article }) {
   return (
     <ScrollView style={tw`bg-surface`}>
       {article.coverUrl && (
-        // The thumbnail is already in the phone's image cache, so it shows at once, offline too.
-        <Picture url={article.thumbUrl} style={tw`aspect-8/5 w-full`}>
-          <Image source={{ uri: article.coverUrl }} style={tw`absolute inset-0`} />
-        </Picture>
+        <ProgressivePicture
+          previewUrl={article.smallImageUrl}
+          url={article.coverUrl}
+          style={tw`aspect-8/5 w-full`}
+        />
       )}
       <View style={tw`w-full max-w-170 gap-2 self-center p-5`}>
         <CategoryLabel category={article.category} />

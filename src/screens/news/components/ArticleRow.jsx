@@ -13,8 +13,8 @@ export function ArticleRow({ article, trailing }) {
       item={article}
       overline={<CategoryLabel category={article.category} />}
       thumbnail={
-        article.thumbUrl && (
-          <Picture url={article.thumbUrl} style={tw`aspect-5/4 rounded-thumbnail`} />
+        article.smallImageUrl && (
+          <Picture url={article.smallImageUrl} style={tw`aspect-5/4 rounded-thumbnail`} />
         )
       }
       trailing={trailing}
