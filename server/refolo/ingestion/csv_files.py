@@ -108,7 +108,8 @@ def build_rows(
 
 
 def is_unit_row(texts: Sequence[str]) -> bool:
-    return any(map(find_unit, texts)) and not any(map(str.isdigit, "".join(texts)))
+    has_units = any(find_unit(text) or text == "-" for text in texts)
+    return has_units and not any(map(str.isdigit, "".join(texts)))
 
 
 def add_units(headers: Sequence[Header | None], unit_texts: Sequence[str]) -> list[Header | None]:
