@@ -20,7 +20,7 @@ from refolo.ingestion.service import import_file
 from refolo.wind.models import Spot
 
 FORECAST_DURATION = timedelta(days=4)
-TABLE_DURATION = timedelta(days=10)
+TABLE_DURATION = timedelta(days=22)
 
 Record = dict[str, Any]
 
