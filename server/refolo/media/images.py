@@ -3,8 +3,11 @@
 from dataclasses import dataclass
 from enum import StrEnum
 from io import BytesIO
+from threading import BoundedSemaphore
 from typing import IO
 
+from gevent import get_hub
+from gevent.util import wrap_errors
 from PIL import Image, ImageOps
 
 from refolo.errors import InvalidInputError
@@ -13,6 +16,8 @@ ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 MAX_PIXEL_COUNT = 50_000_000
 MAX_EDGE_PIXELS = 1600
 JPEG_QUALITY = 82
+# Bounds the memory of a process, since an image is decoded whole.
+ENCODING_SEMAPHORE = BoundedSemaphore(2)
 
 
 class Rendition(StrEnum):
@@ -38,6 +43,19 @@ class EncodedImage:
 
 
 def encode_image(stream: IO[bytes]) -> EncodedImage:
+    """Encode in a native thread, so that the gevent worker keeps serving other requests."""
+    # gevent would log an exception that leaves the thread, so a refusal is returned instead.
+    encode_or_refuse = wrap_errors((InvalidInputError,), encode_renditions)
+    with ENCODING_SEMAPHORE:
+        result: EncodedImage | InvalidInputError = get_hub().threadpool.apply(
+            encode_or_refuse, (stream,)
+        )
+    if isinstance(result, InvalidInputError):
+        raise result
+    return result
+
+
+def encode_renditions(stream: IO[bytes]) -> EncodedImage:
     image = decode_image(stream)
     content_by_rendition = {
         rendition: encode_jpeg(image, edge_pixels)

@@ -1,11 +1,12 @@
 import re
 from datetime import timedelta
-from typing import Any
+from functools import wraps
+from typing import Any, cast
 
 from flask import Blueprint, Response, request, send_file
 
 from refolo.accounts.authentication import get_current_user, get_current_user_id, require_member
-from refolo.api.blueprint import ApiBlueprint
+from refolo.api.blueprint import ApiBlueprint, View
 from refolo.errors import NotFoundError
 from refolo.extensions import db, limiter
 from refolo.media import service, storage
@@ -25,9 +26,21 @@ def raise_request_size_limit() -> None:
     request.max_content_length = service.MAX_UPLOAD_BYTES + MULTIPART_OVERHEAD_BYTES
 
 
+def release_database_connection(view: View) -> View:
+    """End the transaction of the authentication, so that a slow upload holds no connection."""
+
+    @wraps(view)
+    def wrapper(*args: Any, **kwargs: Any) -> Any:
+        db.session.commit()
+        return view(*args, **kwargs)
+
+    return cast(View, wrapper)
+
+
 @blueprint.post("/media")
 @require_member
 @limiter.limit("200 per hour", key_func=get_current_user_id)
+@release_database_connection
 @blueprint.arguments(PhotoUploadSchema, location="files")
 @blueprint.response(201, PhotoSchema)
 def upload_photo(files: dict[str, Any]) -> dict[str, Any]:

@@ -4,29 +4,25 @@ from flask_smorest.fields import Upload
 from marshmallow import fields, validate
 
 from refolo.api.schemas import BaseSchema, Text
-from refolo.media.models import MediaFile
-from refolo.media.service import get_media_url, get_small_image_url, get_thumbnail_url
+from refolo.media.images import Rendition
+from refolo.media.service import get_media_url
 
 
 class MediaUrl(fields.String):
-    """Serialises a MediaFile as its URL."""
+    """Serialises a MediaFile as the URL of `rendition`."""
 
-    def _serialize(self, value: MediaFile | None, *args: Any, **kwargs: Any) -> str | None:
-        return None if value is None else get_media_url(value)
+    rendition = Rendition.FULL
 
-
-class ThumbnailUrl(fields.String):
-    """Serialises a MediaFile as the URL of its thumbnail."""
-
-    def _serialize(self, value: MediaFile | None, *args: Any, **kwargs: Any) -> str | None:
-        return None if value is None else get_thumbnail_url(value)
+    def _serialize(self, value: Any, *args: Any, **kwargs: Any) -> str | None:
+        return None if value is None else get_media_url(value, self.rendition)
 
 
-class SmallImageUrl(fields.String):
-    """Serialises a MediaFile as the URL of its smallest rendition."""
+class ThumbnailUrl(MediaUrl):
+    rendition = Rendition.THUMBNAIL
 
-    def _serialize(self, value: MediaFile | None, *args: Any, **kwargs: Any) -> str | None:
-        return None if value is None else get_small_image_url(value)
+
+class SmallImageUrl(MediaUrl):
+    rendition = Rendition.SMALL
 
 
 def create_photo_url_field(**options: Any) -> Text:

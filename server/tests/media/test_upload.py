@@ -7,6 +7,8 @@ from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 from PIL import ExifTags, Image
 from sqlalchemy import func, select
+from werkzeug.datastructures import FileStorage
+from werkzeug.test import encode_multipart
 
 from refolo.extensions import db
 from refolo.media.models import MediaFile
@@ -139,6 +141,27 @@ def test_request_without_file_is_refused(client, member_headers):
     response = client.post("/media", headers=member_headers)
 
     assert (response.status_code, list(response.json["details"])) == (422, ["file"])
+
+
+def test_reading_the_request_body_holds_no_database_connection(client, member_headers):
+    connection_counts = set()
+
+    class ObservedStream(BytesIO):
+        def readinto(self, buffer):
+            connection_counts.add(db.engine.pool.checkedout())
+            return super().readinto(buffer)
+
+    photo_file = FileStorage(BytesIO(create_image_bytes()), "photo.jpg")
+    boundary, body = encode_multipart({"file": photo_file})
+
+    response = client.post(
+        "/media",
+        input_stream=ObservedStream(body),
+        content_type=f'multipart/form-data; boundary="{boundary}"',
+        headers=member_headers,
+    )
+
+    assert (response.status_code, connection_counts) == (201, {0})
 
 
 def test_upload_above_quota_is_refused(member, upload_photo):
