@@ -1,4 +1,4 @@
-import { View } from 'react-native'
+import { ScrollView, View } from 'react-native'
 
 import { useTheme } from '../../styles'
 import { Button } from '../Button'
@@ -8,7 +8,7 @@ import { Text } from '../Text'
 /** `action` holds Button props. `isCompact` fits the state inside a card or a section. */
 export function EmptyState({ icon, title, message, action, isCompact = false }) {
   const { tw } = useTheme()
-  return (
+  const content = (
     <View
       style={tw.style('items-center justify-center gap-2', isCompact ? 'p-4' : 'grow px-8 py-10')}
     >
@@ -32,5 +32,12 @@ export function EmptyState({ icon, title, message, action, isCompact = false }) 
         <Button variant={isCompact ? 'tonal' : 'filled'} style={tw`mt-3 px-6`} {...action} />
       )}
     </View>
+  )
+  if (isCompact) return content
+  // A small screen or a large font can make the state taller than the space that it has.
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={tw`grow`}>
+      {content}
+    </ScrollView>
   )
 }

@@ -4,22 +4,14 @@ import { useSelector } from 'react-redux'
 import { selectIsOnline } from '../../store'
 import { useFormat } from '../hooks/useFormat'
 import { EmptyState } from './EmptyState'
+import { NotFoundState } from './NotFoundState'
 
 export function ErrorState({ error, onRetry, isCompact }) {
   const { t } = useTranslation()
   const { formatError } = useFormat()
   const isOnline = useSelector(selectIsOnline)
 
-  if (error?.status === 404) {
-    return (
-      <EmptyState
-        icon="compass-off-outline"
-        title={t('states.notFoundTitle')}
-        message={formatError(error)}
-        isCompact={isCompact}
-      />
-    )
-  }
+  if (error?.status === 404) return <NotFoundState isCompact={isCompact} />
   return (
     <EmptyState
       icon={isOnline ? 'cloud-alert-outline' : 'cloud-off-outline'}
