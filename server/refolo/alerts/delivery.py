@@ -9,12 +9,12 @@ from sqlalchemy.orm import InstrumentedAttribute, joinedload
 
 from refolo.accounts.models import UserStatus
 from refolo.accounts.push import send_push
-from refolo.alerts.firing import MAX_READING_AGE
 from refolo.alerts.messages import build_email, build_push_payload
 from refolo.alerts.models import AlertNotification
 from refolo.clock import get_current_time
 from refolo.context import get_services
 from refolo.extensions import db
+from refolo.wind.readings import MAX_READING_AGE
 
 logger = logging.getLogger(__name__)
 

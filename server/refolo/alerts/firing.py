@@ -31,9 +31,8 @@ from refolo.clock import get_current_time
 from refolo.context import get_config
 from refolo.extensions import db
 from refolo.wind.compass import COMPASS_POINTS, get_point_degrees
-from refolo.wind.readings import build_latest_readings_query
+from refolo.wind.readings import MAX_READING_AGE, build_latest_readings_query
 
-MAX_READING_AGE = timedelta(minutes=60)
 MIN_FIRING_INTERVAL = timedelta(hours=6)
 DIRECTION_TOLERANCE_DEG = 22.5
 

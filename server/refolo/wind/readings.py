@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable
 from dataclasses import asdict, dataclass, replace
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 from typing import Any
 
 from sqlalchemy import Select, case, func, select, true
@@ -11,6 +11,9 @@ from sqlalchemy.dialects.postgresql import insert
 from refolo.extensions import db
 from refolo.wind.compass import normalize_direction
 from refolo.wind.models import Spot, WindReading
+
+# An older reading is outdated: it fires no alert and is not shown as the current wind.
+MAX_READING_AGE = timedelta(minutes=60)
 
 
 @dataclass(frozen=True)
