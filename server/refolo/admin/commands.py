@@ -2,8 +2,9 @@
 
 import click
 from flask.cli import with_appcontext
-from marshmallow import ValidationError, validate
+from marshmallow import ValidationError
 
+from refolo.accounts.schemas import create_email_field
 from refolo.admin.staff import grant_staff_role, revoke_staff_role
 from refolo.context import get_config
 from refolo.errors import ServiceError
@@ -12,7 +13,7 @@ from refolo.extensions import db
 
 def parse_email(text: str) -> str:
     try:
-        return validate.Email()(text.strip())
+        return create_email_field().deserialize(text)
     except ValidationError as error:
         message = f"{text!r} is not an e-mail address."
         raise ValueError(message) from error

@@ -1,6 +1,9 @@
-"""Staff sign-in by e-mail code. No response tells a staff address from any other."""
+"""Staff sign-in by e-mail code.
 
-import logging
+Every address is mailed a code, and the role is read only after that code is entered. Neither a
+response nor its duration therefore distinguishes a staff address from any other.
+"""
+
 from http import HTTPStatus
 
 from flask import Blueprint, flash, redirect, render_template, request, session, url_for
@@ -9,19 +12,30 @@ from wtforms import Form
 from wtforms.validators import Regexp
 from wtforms.widgets import EmailInput
 
-from refolo.accounts.models import User
+from refolo.accounts.models import Language, User
+from refolo.accounts.schemas import EMAIL_PATTERN, MAX_EMAIL_LENGTH
 from refolo.accounts.sign_in import consume_code, limit_code_requests, request_code
 from refolo.admin.fields import TextField
 from refolo.admin.guards import register_guards
 from refolo.admin.return_path import get_return_path
 from refolo.admin.sessions import start_staff_session
 from refolo.admin.staff import find_active_staff
-from refolo.errors import InvalidInputError, ServiceError
+from refolo.errors import ForbiddenError, ServiceError
 from refolo.extensions import db
 
-logger = logging.getLogger(__name__)
-
 PENDING_EMAIL_KEY = "staff_pending_email"
+MESSAGE_BY_ERROR_CODE = {
+    "address_rejected": "E-mail can’t be sent to that address. Check how it’s spelled.",
+    "mail_unavailable": (
+        "No code was sent, because e-mail isn’t working right now. Try again in a few minutes, "
+        "or tell the person who runs the server."
+    ),
+    "too_many_codes": "Too many codes were sent there. Try again in {retryAfterMinutes} min.",
+    "invalid_code": "That code is wrong. Check it, or send a new one.",
+    "code_expired": "That code has expired. Send a new one.",
+    "too_many_attempts": "Too many wrong codes were entered. Send a new one.",
+    "not_staff": "This address has no back-office access. Ask the person who runs the server.",
+}
 
 blueprint = Blueprint("admin_sign_in", __name__, url_prefix="/admin/sign-in")
 register_guards(blueprint)
@@ -30,8 +44,8 @@ register_guards(blueprint)
 class EmailForm(Form):
     email = TextField(
         "E-mail address",
-        254,
-        validators=[Regexp(r"[^@\s]+@[^@\s]+$", message="Enter an e-mail address.")],
+        MAX_EMAIL_LENGTH,
+        validators=[Regexp(EMAIL_PATTERN, message="Enter an e-mail address.")],
         widget=EmailInput(),
     )
 
@@ -40,25 +54,15 @@ class CodeForm(Form):
     code = TextField("Code", 12)
 
 
-def send_code_to_staff(email: str) -> None:
-    """Mail a code if `email` is staff. A failure is only logged, as showing it would tell."""
-    staff = find_active_staff(email)
-    if staff is None:
-        return
-    try:
-        request_code(email, staff.language)
-    except ServiceError as error:
-        logger.warning("Staff sign-in code not sent", extra={"error_code": error.code})
+def describe_error(error: ServiceError) -> str:
+    return MESSAGE_BY_ERROR_CODE[error.code].format(**error.details)
 
 
-def authenticate_staff(email: str, code: str) -> User | None:
+def authenticate_staff(email: str, code: str) -> User:
+    consume_code(email, code.replace(" ", ""))
     staff = find_active_staff(email)
     if staff is None:
-        return None
-    try:
-        consume_code(email, code.replace(" ", ""))
-    except InvalidInputError:
-        return None
+        raise ForbiddenError("not_staff", "email does not belong to an active staff account.")
     return staff
 
 
@@ -77,7 +81,11 @@ def render_step(template: str, form: Form) -> ResponseReturnValue:
 def enter_email() -> ResponseReturnValue:
     form = EmailForm(request.form, email=session.get(PENDING_EMAIL_KEY))
     if request.method == "POST" and form.validate():
-        send_code_to_staff(form.data["email"])
+        try:
+            request_code(form.data["email"], Language.ENGLISH)
+        except ServiceError as error:
+            form.email.errors = [describe_error(error)]
+            return render_step("email.html", form)
         session[PENDING_EMAIL_KEY] = form.data["email"]
         if "resend" in request.form:
             flash("Check your inbox again, and use the newest code.")
@@ -91,11 +99,13 @@ def enter_code() -> ResponseReturnValue:
         return redirect(url_for(".enter_email", url=get_return_path()))
     form = CodeForm(request.form)
     if request.method == "POST" and form.validate():
-        staff = authenticate_staff(session[PENDING_EMAIL_KEY], form.data["code"])
-        if staff is not None:
-            del session[PENDING_EMAIL_KEY]
-            start_staff_session(staff)
-            db.session.commit()
-            return redirect(get_return_path() or url_for("admin.index_view"))
-        form.code.errors = ["That code is wrong or has expired. Check it, or send a new one."]
+        try:
+            staff = authenticate_staff(session[PENDING_EMAIL_KEY], form.data["code"])
+        except ServiceError as error:
+            form.code.errors = [describe_error(error)]
+            return render_step("code.html", form)
+        del session[PENDING_EMAIL_KEY]
+        start_staff_session(staff)
+        db.session.commit()
+        return redirect(get_return_path() or url_for("admin.index_view"))
     return render_step("code.html", form)

@@ -6,7 +6,7 @@
 
 {% block content %}
 {{ ui.flashed_messages() }}
-<p>If <strong>{{ email }}</strong> is a staff address, a 6-digit code is on its way. It works for 10 minutes.</p>
+<p>We sent a 6-digit code to <strong>{{ email }}</strong>. It works for 10 minutes.</p>
 <form class="stack" method="post">
   {{ ui.csrf_field() }}
   {{ fields.field(form.code, class="code-input", inputmode="numeric", autocomplete="one-time-code", autofocus=true) }}
