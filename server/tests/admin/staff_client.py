@@ -3,6 +3,7 @@ import re
 from markupsafe import Markup
 
 CSRF_TOKEN_PATTERN = re.compile(r'name="csrf-token" content="([^"]+)"')
+REVISION_PATTERN = re.compile(r'name="revision" value="([^"]*)"')
 CODE_PATTERN = re.compile(r"\b\d{6}\b")
 
 
@@ -22,6 +23,10 @@ class BackOfficeClient:
         data = {"csrf_token": self.get_csrf_token(), **(fields or {})}
         return self.http.post(path, data=data, **options)
 
+    def edit(self, path, fields, **options):
+        """Open the form at `path` and save it with `fields`."""
+        return self.post(path, {"revision": read_revision(self.get(path)), **fields}, **options)
+
     def read_page(self, path):
         response = self.get(path)
         assert response.status_code == 200
@@ -34,6 +39,10 @@ class BackOfficeClient:
 
 def read_code(message):
     return CODE_PATTERN.search(message.body)[0]
+
+
+def read_revision(response):
+    return REVISION_PATTERN.search(response.text)[1]
 
 
 def get_text(response):

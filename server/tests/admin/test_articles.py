@@ -31,7 +31,7 @@ def create_article(staff_client, **fields):
 
 
 def edit_article(staff_client, article, **fields):
-    return staff_client.post(f"/admin/articles/edit/?id={article.id}", {**FIELDS, **fields})
+    return staff_client.edit(f"/admin/articles/edit/?id={article.id}", {**FIELDS, **fields})
 
 
 def list_public_titles(client):

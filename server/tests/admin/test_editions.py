@@ -9,7 +9,7 @@ FIELDS = {"title": "January", "issue_date": "2027-01-01"}
 
 
 def edit_edition(staff_client, edition, **fields):
-    return staff_client.post(f"/admin/editions/edit/?id={edition.id}", {**FIELDS, **fields})
+    return staff_client.edit(f"/admin/editions/edit/?id={edition.id}", {**FIELDS, **fields})
 
 
 @pytest.fixture

@@ -26,7 +26,7 @@ def test_new_event_reaches_the_api(staff_client, client):
 def test_list_confirms_and_shows_an_edit(staff_client):
     event = EventFactory()
 
-    response = staff_client.post(
+    response = staff_client.edit(
         f"/admin/events/edit/?id={event.id}", FIELDS, follow_redirects=True
     )
 

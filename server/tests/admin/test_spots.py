@@ -21,7 +21,7 @@ def create_spot(staff_client, **fields):
 
 
 def edit_spot(staff_client, spot, **fields):
-    return staff_client.post(f"/admin/spots/edit/?id={spot.id}", {**FIELDS, **fields})
+    return staff_client.edit(f"/admin/spots/edit/?id={spot.id}", {**FIELDS, **fields})
 
 
 @pytest.mark.parametrize("latitude", ["38.2656", "38,2656", " 38,2656° "])

@@ -54,14 +54,14 @@ def test_unreadable_thumbnail_is_reported_at_its_own_field(staff_client):
 def test_thumbnail_can_be_replaced(staff_client, video):
     fields = {**FIELDS, "thumbnail_file": create_image_upload()}
 
-    staff_client.post(f"/admin/videos/edit/?id={video.id}", fields)
+    staff_client.edit(f"/admin/videos/edit/?id={video.id}", fields)
 
     assert len(list_rows(MediaFile)) == 2
     assert video.thumbnail.width == 800
 
 
 def test_video_can_return_to_draft(staff_client, video):
-    staff_client.post(f"/admin/videos/edit/?id={video.id}", {**FIELDS, "publication": "draft"})
+    staff_client.edit(f"/admin/videos/edit/?id={video.id}", {**FIELDS, "publication": "draft"})
 
     assert list_rows(Video)[0].published_at is None
 

@@ -28,7 +28,7 @@ def test_warning_is_stored_in_utc_with_its_ports(staff_client):
 def test_unticking_every_port_covers_the_whole_region(staff_client):
     warning = WarningFactory(ports=[PortFactory()])
 
-    staff_client.post(f"/admin/warnings/edit/?id={warning.id}", FIELDS)
+    staff_client.edit(f"/admin/warnings/edit/?id={warning.id}", FIELDS)
 
     assert "Whole region" in staff_client.read_page("/admin/warnings/")
 

@@ -1,6 +1,8 @@
 """Base classes that add the staff guard, our list page and our editor flow to Flask-Admin."""
 
+import json
 from collections.abc import Sequence
+from hashlib import sha256
 from http import HTTPStatus
 from typing import Any, ClassVar, Generic
 
@@ -18,6 +20,10 @@ from refolo.admin.return_path import get_return_path
 from refolo.extensions import db
 
 MAX_PAGE_INDEX = 100_000
+CONFLICT_MESSAGE = (
+    "Someone else saved this {item_name} after you opened it, so your changes aren’t saved yet. "
+    "They are still here: check the saved version, then save again to replace it with yours."
+)
 
 
 class StaffView(BaseView):
@@ -99,8 +105,8 @@ class ListView(ModelView, StaffView, Generic[Model]):
     def get_list(self, page: int | None, *args: Any, **kwargs: Any) -> Any:
         return super().get_list(min(max(page or 0, 0), MAX_PAGE_INDEX), *args, **kwargs)
 
-    def get_requested_item(self) -> Model:
-        return get_row(self.model_class, request.args.get("id", ""))
+    def get_requested_item(self, *, for_update: bool = False) -> Model:
+        return get_row(self.model_class, request.args.get("id", ""), for_update=for_update)
 
 
 class EditorView(ListView[Model]):
@@ -122,6 +128,16 @@ class EditorView(ListView[Model]):
         form.populate_obj(item)
         db.session.add(item)
 
+    def get_stored_values(self, item: Model) -> list[Any]:
+        """Return every value of `item` that a save can overwrite."""
+        return [getattr(item, column.key) for column in item.__table__.c if not column.computed]
+
+    def compute_revision(self, item: Model | None) -> str:
+        """Return a hash that changes with the stored values of `item`, or "" for a new item."""
+        if item is None:
+            return ""
+        return sha256(json.dumps(self.get_stored_values(item), default=str).encode()).hexdigest()
+
     def describe_deletion(self, item: Model) -> list[str]:
         """Return one sentence for each thing that is lost with `item`."""
         raise NotImplementedError
@@ -135,7 +151,7 @@ class EditorView(ListView[Model]):
 
     @expose("/edit/", methods=("GET", "POST"))
     def edit_view(self) -> Any:
-        return self.process_form(self.get_requested_item())
+        return self.process_form(self.get_requested_item(for_update=request.method == "POST"))
 
     @expose("/delete/", methods=("GET", "POST"))
     def delete_view(self) -> Any:
@@ -155,13 +171,24 @@ class EditorView(ListView[Model]):
         return redirect(self.get_url(".index_view"))
 
     def process_form(self, item: Model | None) -> ResponseReturnValue:
+        """Show or save the form. A save based on an outdated `revision` is refused once."""
         form = self.build_form(item)
-        if validate_form_on_submit(form):
+        revision = self.compute_revision(item)
+        has_conflict = request.method == "POST" and request.form.get("revision", "") != revision
+        if has_conflict:
+            form.form_errors.append(CONFLICT_MESSAGE.format(item_name=self.item_name))
+        elif validate_form_on_submit(form):
             self.save_item(form, item)
             if not form.errors:
                 db.session.commit()
                 flash(f"“{form[self.title_attribute].data}” was saved.")
                 return redirect(self.get_return_url())
             db.session.rollback()
-        template = f"{self.template_directory}/form.html"
-        return self.render_form(template, form, item=item, return_url=self.get_return_url())
+        return self.render_form(
+            f"{self.template_directory}/form.html",
+            form,
+            item=item,
+            revision=revision,
+            has_conflict=has_conflict,
+            return_url=self.get_return_url(),
+        )

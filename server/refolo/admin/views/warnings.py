@@ -90,6 +90,9 @@ class WarningView(EditorView[WeatherWarning]):
             raise NotFoundError("staff warning", item.id)
         return super().build_form(item)
 
+    def get_stored_values(self, item: WeatherWarning) -> list[Any]:
+        return [*super().get_stored_values(item), item.port_ids]
+
     def describe_deletion(self, item: WeatherWarning) -> list[str]:
         sentences = ["Members no longer see this warning, even while it is valid."]
         if item.sender is not None:

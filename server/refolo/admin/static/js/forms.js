@@ -16,6 +16,12 @@ function showErrors(form, { page, message }) {
   focusTarget.focus()
 }
 
+/** After a conflict, the next save is based on the revision that the editor was told about. */
+function updateRevision(form, page) {
+  const revisionElement = page.getElementById('revision')
+  if (revisionElement) form.querySelector('#revision').replaceWith(revisionElement)
+}
+
 function enhanceEditorForm(form) {
   const saveButton = form.querySelector('.form-actions button')
   const progressBar = form.querySelector('.form-actions progress')
@@ -52,7 +58,9 @@ function enhanceEditorForm(form) {
       return
     }
     setSaving(false)
-    showErrors(form, readFailure(request))
+    const failure = readFailure(request)
+    updateRevision(form, failure.page)
+    showErrors(form, failure)
   })
 }
 

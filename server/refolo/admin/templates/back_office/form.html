@@ -16,6 +16,13 @@
   {% else %}
   <p class="notice error" id="form-error" role="alert" tabindex="-1"></p>
   {% endif %}
+  {# js/forms.js copies this element from a failed response into the page. #}
+  <p id="revision" {{ "hidden" if not has_conflict }}>
+    <input type="hidden" name="revision" value="{{ revision }}">
+    {% if has_conflict %}
+    <a href="{{ request.full_path }}" target="_blank">Open the saved version in a new tab</a>
+    {% endif %}
+  </p>
   {% block fields %}{% endblock %}
   <div class="cluster form-actions">
     <progress value="0" aria-label="Upload progress" hidden></progress>
