@@ -42,9 +42,14 @@ export function HomeSpotStrip() {
       style={tw.style(ROW_CLASSES)}
     >
       <WindPill speedKn={reading?.speedKn} dirDeg={reading?.dirDeg} isOutdated={isOutdated} />
-      <Text variant="small" color="textMuted" style={tw`flex-1 py-1`}>
-        <Text variant="smallStrong">{spot.name}</Text> {summarizeReading(reading, now)}
-      </Text>
+      <View style={tw`flex-1 py-1`}>
+        <Text variant="smallStrong" numberOfLines={1}>
+          {spot.name}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {summarizeReading(reading, now)}
+        </Text>
+      </View>
       <Icon name="chevron-right" size={20} />
     </Touchable>
   )

@@ -13,8 +13,14 @@ async function renderStrip(homeSpotId, beach = createBeach()) {
 
 beforeEach(() => jest.setSystemTime(NOW))
 
-it('shows the home spot with the age of its reading', async () => {
-  expect(await renderStrip('beach')).toHaveTextContent(/^18Kite Beach W · gusts 24 kn · 4 min ago/)
+it('shows the home spot and its speed', async () => {
+  expect(await renderStrip('beach')).toHaveTextContent(/^18Kite Beach/)
+})
+
+it('gives the direction, gusts and age a line of their own', async () => {
+  await renderStrip('beach')
+
+  expect(screen.getByText('W · gusts 24 kn · 4 min ago')).toBeOnTheScreen()
 })
 
 it.each([null, 'deleted-spot'])('shows the windiest spot for the home spot %s', async (spotId) => {
