@@ -3,6 +3,9 @@ import ReactNativeBlobUtil from 'react-native-blob-util'
 
 const { fs } = ReactNativeBlobUtil
 
+// The library sets no read timeout for a download to a file on Android.
+const STALL_TIMEOUT_MS = 30_000
+
 const getDirectory = () => `${fs.dirs.CacheDir}/downloads`
 const getPath = (fileName) => `${getDirectory()}/${fileName}`
 
@@ -19,15 +22,21 @@ export async function listFiles() {
 
 /**
  * Writes the response to `fileName` and calls `onProgress(receivedByteCount)`. Rejects on a network
- * error, a status other than 200 or an aborted `signal`, and may then leave a partial file.
+ * error, a stalled transfer, a status other than 200 or an aborted `signal`, and may then leave a
+ * partial file.
  */
 export async function downloadFile({ url, fileName, signal, onProgress }) {
   if (signal.aborted) throw new Error(`The download of ${url} was aborted before it started.`)
-  const task = ReactNativeBlobUtil.config({ path: getPath(fileName) })
-    .fetch('GET', url)
-    .progress((receivedByteCount) => onProgress(receivedByteCount))
-  signal.addEventListener('abort', () => task.cancel())
+  const task = ReactNativeBlobUtil.config({ path: getPath(fileName) }).fetch('GET', url)
+  const cancelTask = () => task.cancel()
+  let stallTimeoutId = setTimeout(cancelTask, STALL_TIMEOUT_MS)
+  task.progress((receivedByteCount) => {
+    clearTimeout(stallTimeoutId)
+    stallTimeoutId = setTimeout(cancelTask, STALL_TIMEOUT_MS)
+    onProgress(receivedByteCount)
+  })
+  signal.addEventListener('abort', cancelTask)
 
-  const { status } = (await task).info()
+  const { status } = (await task.finally(() => clearTimeout(stallTimeoutId))).info()
   if (status !== 200) throw new Error(`GET ${url} answered ${status}.`)
 }

@@ -67,6 +67,27 @@ it('rejects an interrupted download', async () => {
   await expect(result).rejects.toThrow('interrupted')
 })
 
+it('cancels a download that receives nothing for 30 seconds', async () => {
+  const { native, result } = startDownload()
+  native.reportProgress(1024, 4096)
+
+  jest.advanceTimersByTime(30_000)
+
+  await expect(result).rejects.toThrow('canceled')
+})
+
+it('completes a slow download that keeps receiving data', async () => {
+  const { native, result } = startDownload()
+
+  for (const receivedByteCount of [1024, 2048, 4096]) {
+    jest.advanceTimersByTime(20_000)
+    native.reportProgress(receivedByteCount, 4096)
+  }
+  native.respond(200)
+
+  await expect(result).resolves.toBeUndefined()
+})
+
 it('cancels the task when the signal aborts', async () => {
   const abortController = new AbortController()
   const { result } = startDownload(abortController)
