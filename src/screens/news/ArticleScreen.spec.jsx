@@ -114,6 +114,22 @@ it('opens an article that was never tapped after an offline restart', async () =
   expect(await screen.findByText('The fleet left at noon.')).toBeOnTheScreen()
 })
 
+it('opens once after a double tap on its row', async () => {
+  const article = createArticle()
+  const leadStory = createArticle({ id: 'a2', title: 'Lead story' })
+  await renderApp({
+    routes: { 'GET /articles': createPage([leadStory, article]), 'GET /articles/a1': article }
+  })
+  const row = await screen.findByText('Forty boats start')
+
+  fireEvent.press(row)
+  fireEvent.press(row)
+  await advanceTime(100)
+
+  const bodies = screen.getAllByText('The fleet left at noon.', { includeHiddenElements: true })
+  expect(bodies).toHaveLength(1)
+})
+
 it('hides the saved text of an article that was withdrawn', async () => {
   await renderApp({ routes: { 'GET /articles': createPage([createArticle()]) } })
 

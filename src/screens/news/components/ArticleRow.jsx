@@ -8,6 +8,12 @@ import { ContentRow } from './ContentRow'
 export function ArticleRow({ article, trailing }) {
   const { tw } = useTheme()
   const navigation = useNavigation()
+
+  function handlePress() {
+    // `push` stacks related articles, and would also stack the second tap of a double tap.
+    if (navigation.isFocused()) navigation.push('Article', { articleId: article.id })
+  }
+
   return (
     <ContentRow
       item={article}
@@ -18,7 +24,7 @@ export function ArticleRow({ article, trailing }) {
         )
       }
       trailing={trailing}
-      onPress={() => navigation.push('Article', { articleId: article.id })}
+      onPress={handlePress}
     />
   )
 }
