@@ -109,6 +109,21 @@ test('dragging the slider moves the map into the forecast', async ({ page }) => 
   await expect(getMarker(page, 'Scaletta Zanclea')).toHaveAccessibleName(/forecast for/)
 })
 
+test("a spot chosen from a later day's ranking opens on that day", async ({ page }) => {
+  await page.goto('/spots')
+  const dayTab = page.getByRole('tab').last()
+  await expect(page.getByRole('tab')).toHaveCount(4)
+  await dayTab.click()
+  const dayName = await dayTab.textContent()
+
+  await getMarker(page, 'Punta Pellaro').click()
+
+  await expect
+    .poll(() => page.getByTestId('forecast-scroll').evaluate(({ scrollLeft }) => scrollLeft))
+    .toBeGreaterThan(0)
+  await expect(page.getByRole('tab', { selected: true })).toHaveText(dayName)
+})
+
 test('the home spot leads the News', async ({ page }) => {
   await page.goto('/spots/messina')
 

@@ -11,9 +11,18 @@ const GOOGLE_MAP_STYLE = ['poi', 'transit', 'road'].map((featureType) => ({
 
 /**
  * A north-up map that fills its parent. `ref` offers `animateToRegion(region, durationMs)`.
- * Regions and the provider's logo stay above `bottomInset`.
+ * Regions and the provider's logo stay above `bottomInset`, except `initialRegion` on Android:
+ * Google Maps fits it before the padding applies, so show the region again in `onReady`.
  */
-export function MapView({ ref, initialRegion, bottomInset, isDark, onRegionChange, children }) {
+export function MapView({
+  ref,
+  initialRegion,
+  bottomInset,
+  isDark,
+  onReady,
+  onRegionChange,
+  children
+}) {
   const appearance = isDark ? 'dark' : 'light'
   return (
     <NativeMapView
@@ -30,6 +39,7 @@ export function MapView({ ref, initialRegion, bottomInset, isDark, onRegionChang
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       showsPointsOfInterests={false}
+      onMapReady={() => onReady()}
       onRegionChangeComplete={(region) => onRegionChange(region)}
     >
       {children}

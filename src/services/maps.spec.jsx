@@ -42,6 +42,15 @@ it('reports the region when a gesture ends', () => {
   expect(onRegionChange).toHaveBeenCalledWith(REGION)
 })
 
+it('reports that the native map is ready', () => {
+  const onReady = jest.fn()
+  render(<MapView initialRegion={REGION} bottomInset={0} onReady={onReady} />)
+
+  fireEvent(screen.getByTestId('native-map'), 'mapReady')
+
+  expect(onReady).toHaveBeenCalledTimes(1)
+})
+
 it('redraws the marker bitmap when its content changes', () => {
   render(createMarker(12))
   mockRedraw.mockClear()

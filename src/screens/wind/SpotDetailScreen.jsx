@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next'
 
 import { useSpots } from '../../store'
-import { ErrorState, HeaderButton, QueryView, Screen, useShareLink } from '../../ui'
+import { HeaderButton, NotFoundState, QueryView, Screen, useShareLink } from '../../ui'
 import { SpotActions } from './components/SpotActions'
 import { SpotDetails } from './components/SpotDetails'
 import { SpotSkeleton } from './components/SpotSkeleton'
-
-const NOT_FOUND_ERROR = { status: 404, data: { code: 'not_found' } }
 
 export function SpotDetailScreen({ route }) {
   const { t } = useTranslation()
@@ -18,7 +16,7 @@ export function SpotDetailScreen({ route }) {
     return (
       <Screen query={spotsQuery}>
         <QueryView query={spotsQuery} skeleton={<SpotSkeleton />}>
-          {() => <ErrorState error={NOT_FOUND_ERROR} />}
+          {() => <NotFoundState />}
         </QueryView>
       </Screen>
     )
@@ -39,7 +37,12 @@ export function SpotDetailScreen({ route }) {
       }
       footer={<SpotActions spotId={spot.id} />}
     >
-      <SpotDetails key={spot.id} spot={spot} spotsQuery={spotsQuery} />
+      <SpotDetails
+        key={spot.id}
+        spot={spot}
+        spotsQuery={spotsQuery}
+        forecastDate={route.params.date}
+      />
     </Screen>
   )
 }

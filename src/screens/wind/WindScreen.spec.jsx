@@ -146,6 +146,15 @@ describe('time slider', () => {
     expect(screen.getByRole('button', { name: 'North Cape, no forecast' })).toBeOnTheScreen()
   })
 
+  it("opens a spot's forecast on the chosen day", async () => {
+    await renderMap()
+    for (let hourCount = 0; hourCount < 12; hourCount += 1) moveSlider('increment')
+
+    fireEvent.press(getBeachMarker())
+
+    expect(await screen.findByRole('tab', { name: 'Tue 2' })).toBeSelected()
+  })
+
   it('returns to the readings', async () => {
     await renderMap()
     moveSlider('increment')
@@ -198,6 +207,19 @@ describe('location', () => {
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen()
   })
+})
+
+it('refits the coast once the map is ready, since Android opens it without the inset', async () => {
+  await renderMap()
+  const map = screen.UNSAFE_getByType(fakeServices.maps.MapView)
+  const { initialRegion } = map.props
+  const longitudeDelta = initialRegion.longitudeDelta * 0.8
+  fireEvent(map, 'regionChange', { ...initialRegion, longitudeDelta })
+  expect(screen.getByLabelText('Show the whole coast')).toBeOnTheScreen()
+
+  fireEvent(map, 'ready')
+
+  expect(screen.queryByLabelText('Show the whole coast')).toBeNull()
 })
 
 it('refits the coast when a banner shrinks the map', async () => {

@@ -20,7 +20,7 @@ function useMapForecast(spotId) {
   )
 }
 
-export function ForecastCard({ spot, query }) {
+export function ForecastCard({ spot, query, initialDate }) {
   const { t } = useTranslation()
   const { tw } = useTheme()
   const currentHour = useClock(getStartOfHour)
@@ -33,7 +33,7 @@ export function ForecastCard({ spot, query }) {
 
   const renderForecast = () =>
     points.length > 0 ? (
-      <ForecastTimeline points={points} lat={spot.lat} lon={spot.lon} />
+      <ForecastTimeline points={points} lat={spot.lat} lon={spot.lon} initialDate={initialDate} />
     ) : (
       <EmptyState
         isCompact

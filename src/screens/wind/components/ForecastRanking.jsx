@@ -29,6 +29,7 @@ export function ForecastRanking({ spots, forecast, day, ...listProps }) {
   const renderRow = ({ item: { spot, points, peak } }) => (
     <SpotRow
       spot={spot}
+      date={day.date}
       summary={summarizePeak(peak)}
       description={describeForecast(peak)}
       pill={<WindPill isForecast speedKn={peak?.speedKn} dirDeg={peak?.dirDeg} />}

@@ -42,14 +42,15 @@ function getOpeningColumnIndex(day) {
 }
 
 /** The hourly chart and table in one horizontal scroll, with tabs that follow it and jump in it. */
-export const ForecastTimeline = memo(function ForecastTimeline({ points, lat, lon }) {
+export const ForecastTimeline = memo(function ForecastTimeline({ points, lat, lon, initialDate }) {
   const { t } = useTranslation()
   const { tw } = useTheme()
   const { unit, timeZone } = useFormat()
   const { formatDayTab } = useWindText()
   const isMotionReduced = useReducedMotion()
   const scrollRef = useRef(null)
-  const [selectedDate, setSelectedDate] = useState(null)
+  const [selectedDate, setSelectedDate] = useState(initialDate)
+  const hasOpenedRef = useRef(false)
   const table = useMemo(
     () => buildTable(points, { lat, lon }, unit, timeZone),
     [points, lat, lon, unit, timeZone]
@@ -57,10 +58,19 @@ export const ForecastTimeline = memo(function ForecastTimeline({ points, lat, lo
   const days = listTabDays(table.days)
   const selectedDay = days.find((day) => day.date === selectedDate) ?? days[0]
 
+  function scrollToDay(day, animated) {
+    scrollRef.current.scrollTo({ x: getOpeningColumnIndex(day) * COLUMN_WIDTH, animated })
+  }
+
+  function handleContentSizeChange() {
+    if (!hasOpenedRef.current) scrollToDay(selectedDay, false)
+    hasOpenedRef.current = true
+  }
+
   function handleDayChange(date) {
-    const x = getOpeningColumnIndex(days.find((day) => day.date === date)) * COLUMN_WIDTH
+    const selection = days.find((day) => day.date === date)
     setSelectedDate(date)
-    scrollRef.current.scrollTo({ x, animated: !isMotionReduced })
+    scrollToDay(selection, !isMotionReduced)
   }
 
   // Scroll progress selects the day, so a short first or last day is reachable too.
@@ -85,6 +95,7 @@ export const ForecastTimeline = memo(function ForecastTimeline({ points, lat, lo
           horizontal
           showsHorizontalScrollIndicator={false}
           scrollEventThrottle={50}
+          onContentSizeChange={handleContentSizeChange}
           onScroll={handleScroll}
         >
           {table.days.map((day) => (

@@ -11,7 +11,7 @@ import { HomeSpotCard } from './HomeSpotCard'
 import { LiveCard } from './LiveCard'
 import { NoStationCard } from './NoStationCard'
 
-export function SpotDetails({ spot, spotsQuery }) {
+export function SpotDetails({ spot, spotsQuery, forecastDate }) {
   const { tw } = useTheme()
   const windQuery = useSpotWind(spot.id)
   const forecastQuery = useSpotForecast(spot.id)
@@ -21,7 +21,7 @@ export function SpotDetails({ spot, spotsQuery }) {
   return (
     <ScrollView refreshControl={refreshControl} contentContainerStyle={tw`gap-3 px-4 py-3`}>
       {reading ? <LiveCard reading={reading} sourceSpot={spot.sourceSpot} /> : <NoStationCard />}
-      <ForecastCard spot={spot} query={forecastQuery} />
+      <ForecastCard spot={spot} query={forecastQuery} initialDate={forecastDate} />
       {reading && <HistoryCard query={windQuery} />}
       <ConditionReportList spotId={spot.id} />
       <HomeSpotCard spotId={spot.id} />

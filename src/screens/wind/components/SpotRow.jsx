@@ -7,8 +7,11 @@ import { selectHomeSpotId } from '../../../store'
 import { useTheme } from '../../../styles'
 import { Icon, Text, Touchable } from '../../../ui'
 
-/** `description` replaces the row's content for screen readers. `children` go below the text. */
-export function SpotRow({ spot, summary, description, pill, children }) {
+/**
+ * `description` replaces the row's content for screen readers. `children` go below the text.
+ * A press opens the spot, with its forecast on `date` if there is one.
+ */
+export function SpotRow({ spot, date, summary, description, pill, children }) {
   const { t } = useTranslation()
   const { tw } = useTheme()
   const navigation = useNavigation()
@@ -19,7 +22,7 @@ export function SpotRow({ spot, summary, description, pill, children }) {
     <Touchable
       aria-label={`${spot.name}, ${description}`}
       accessibilityHint={t('wind.openSpotHint')}
-      onPress={() => navigation.navigate('Spot', { spotId: spot.id })}
+      onPress={() => navigation.navigate('Spot', { spotId: spot.id, date })}
       style={tw`gap-2 border-b border-divider bg-surface px-4 py-3`}
     >
       <View style={tw`flex-row items-center gap-3`}>

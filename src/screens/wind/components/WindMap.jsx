@@ -5,6 +5,8 @@ import { View } from 'react-native'
 
 import { useServices } from '../../../services'
 import { useTheme } from '../../../styles'
+import { toCalendarDate } from '../../../tools/dates'
+import { useFormat } from '../../../ui'
 import { LocateButton } from './LocateButton'
 import { MapButton } from './MapButton'
 import { placeMarkers } from './markerPlacements'
@@ -19,6 +21,7 @@ const ZOOM_IN_FACTOR = 2.5
 export const WindMap = memo(function WindMap({ width, height, bottomInset, forecastTime }) {
   const { t } = useTranslation()
   const { tw, isDark } = useTheme()
+  const { timeZone } = useFormat()
   const navigation = useNavigation()
   const { MapView } = useServices().maps
   const sites = useMapSites()
@@ -32,9 +35,11 @@ export const WindMap = memo(function WindMap({ width, height, bottomInset, forec
     [sites, camera.scale, viewport]
   )
 
+  const date = forecastTime === null ? undefined : toCalendarDate(forecastTime, timeZone)
+
   function renderSite(site, index) {
     const placement = placements[index]
-    const openSpot = () => navigation.navigate('Spot', { spotId: site.id })
+    const openSpot = () => navigation.navigate('Spot', { spotId: site.id, date })
     const zoomIn = () => camera.showCoordinate(site, camera.scale * ZOOM_IN_FACTOR)
     return (
       <Fragment key={site.id}>
@@ -61,6 +66,7 @@ export const WindMap = memo(function WindMap({ width, height, bottomInset, forec
         initialRegion={camera.overviewRegion}
         bottomInset={bottomInset}
         isDark={isDark}
+        onReady={camera.handleReady}
         onRegionChange={camera.handleRegionChange}
       >
         {sites.map(renderSite)}

@@ -22,7 +22,7 @@ export function useMapCamera(sites, viewport) {
 
   const showRegion = useCallback(
     (region) =>
-      mapRef.current?.animateToRegion(region, isMotionReduced ? 1 : ANIMATION_DURATION_MS),
+      mapRef.current?.animateToRegion(region, isMotionReduced ? 0 : ANIMATION_DURATION_MS),
     [isMotionReduced]
   )
 
@@ -42,6 +42,7 @@ export function useMapCamera(sites, viewport) {
     overviewScale,
     scale,
     handleRegionChange,
+    handleReady: () => mapRef.current.animateToRegion(overviewRegion, 0),
     showOverview: () => showRegion(overviewRegion),
     showCoordinate: (center, nextScale) => showRegion(createRegion(center, nextScale, viewport)),
     isZoomed: !areClose(scale, overviewScale, OVERVIEW_TOLERANCE)
