@@ -7,6 +7,7 @@ import { ReaderScreen } from './ReaderScreen'
 import { VideosScreen } from './VideosScreen'
 
 export { useFavouriteCount } from './hooks/useFavourites'
+export { useOpenLink } from './hooks/useOpenLink'
 export { NewsScreen } from './NewsScreen'
 
 const PLAYER_OPTIONS = { animation: 'fade', orientation: 'all', autoHideHomeIndicator: true }
