@@ -8,17 +8,22 @@ const OUTPUT_PATH = 'src/screens/account/generated/licenses.json'
 const FONT_LICENSE_DIRECTORY = 'assets/font-licenses'
 const LICENSE_FILE_PATTERN = /^licen[cs]e/i
 const RULE_LINE_PATTERN = /^[-=]{3,}$/gm
+// The Apache appendix follows the terms, and only explains how to apply them to a new work.
+const APACHE_APPENDIX_PATTERN = /APPENDIX: How to apply the Apache License.*/s
+// Some MIT files have no blank line between the copyright notice and this shared paragraph.
+const PARAGRAPH_BREAK_PATTERN = /\n\s*\n|\n(?=Permission is hereby granted)/
 // Packages that ship a licence file but name no licence in package.json.
 const LICENSE_BY_PACKAGE = { suncalc: 'BSD-2-Clause' }
 
 const readJson = (filePath) => JSON.parse(readFileSync(filePath, 'utf8'))
 
-/** Returns unwrapped paragraphs. Hermes stores those that licences share only once. */
+/** Returns unwrapped paragraphs, so that licences with the same terms yield equal strings. */
 function readParagraphs(filePath) {
   const paragraphs = readFileSync(filePath, 'utf8')
     .replace(RULE_LINE_PATTERN, '')
+    .replace(APACHE_APPENDIX_PATTERN, '')
     .trim()
-    .split(/\n\s*\n/)
+    .split(PARAGRAPH_BREAK_PATTERN)
   return paragraphs.map((paragraph) => paragraph.trim().replace(/\s+/g, ' '))
 }
 
@@ -44,8 +49,15 @@ const entries = [
   ...readdirSync(FONT_LICENSE_DIRECTORY).sort().map(describeFont),
   ...Object.keys(readJson('package.json').dependencies).sort().map(describePackage)
 ]
+// Each distinct paragraph is written once, and the entries refer to it by index.
+const paragraphs = [...new Set(entries.flatMap((entry) => entry.paragraphs))]
+const licenses = entries.map((entry) => ({
+  name: entry.name,
+  license: entry.license,
+  paragraphIndexes: entry.paragraphs.map((paragraph) => paragraphs.indexOf(paragraph))
+}))
 const prettierOptions = { ...(await resolveConfig(OUTPUT_PATH)), filepath: OUTPUT_PATH }
-const source = await format(JSON.stringify(entries), prettierOptions)
+const source = await format(JSON.stringify({ licenses, paragraphs }), prettierOptions)
 
 if (!process.argv.includes('--check')) {
   mkdirSync(path.dirname(OUTPUT_PATH), { recursive: true })

@@ -21,6 +21,12 @@ it('explains when the phone has no mail app', async () => {
   expect(await screen.findByText(/^No app on this phone/)).toBeOnTheScreen()
 })
 
+it("shows a library's own copyright notice above the shared terms", async () => {
+  await renderApp({ path: 'licenses/suncalc' })
+
+  expect(screen.getByText(/^Copyright .* Agafonkin.*Redistribution and use/s)).toBeOnTheScreen()
+})
+
 it('shows the licence text of a font', async () => {
   await renderApp({ path: 'licenses' })
 

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView } from 'react-native'
 
 import { useTheme } from '../../styles'
-import { ErrorState, Screen, Text } from '../../ui'
-import licenses from './generated/licenses.json'
+import { NotFoundState, Screen, Text } from '../../ui'
+import { licenses, paragraphs } from './generated/licenses.json'
 
 export function LicenseScreen({ route }) {
   const { t } = useTranslation()
@@ -20,12 +20,12 @@ export function LicenseScreen({ route }) {
             {entry.name}
           </Text>
           <Text variant="small" selectable>
-            {entry.paragraphs.join('\n\n') ||
+            {entry.paragraphIndexes.map((index) => paragraphs[index]).join('\n\n') ||
               t('account.about.licenseWithoutText', { license: entry.license })}
           </Text>
         </ScrollView>
       ) : (
-        <ErrorState error={{ status: 404, data: { code: 'not_found' } }} />
+        <NotFoundState />
       )}
     </Screen>
   )

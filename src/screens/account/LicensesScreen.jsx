@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 
 import { useTheme } from '../../styles'
 import { ListRow, Screen, Text } from '../../ui'
-import licenses from './generated/licenses.json'
+import { licenses } from './generated/licenses.json'
 
 export function LicensesScreen() {
   const { t } = useTranslation()
