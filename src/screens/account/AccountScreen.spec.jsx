@@ -116,3 +116,15 @@ it('shows the new name after a change', async () => {
 
   expect(await screen.findByRole('button', { name: /Giulia Russo/ })).toBeOnTheScreen()
 })
+
+it('closes no other screen when a new name is saved after its form was closed', async () => {
+  const respondSlowly = () => new Promise((resolve) => setTimeout(resolve, 5000, TEST_MEMBER))
+  await renderAccount('account', { 'PATCH /me': respondSlowly })
+  await userEvent.press(screen.getByRole('button', { name: /Display name/ }))
+  await userEvent.press(screen.getByRole('button', { name: 'Save' }))
+  await userEvent.press(screen.getByRole('button', { name: 'Close' }))
+
+  await advanceTime(5000)
+
+  expect(screen.getByRole('button', { name: 'Sign out' })).toBeOnTheScreen()
+})

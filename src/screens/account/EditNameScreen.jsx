@@ -23,7 +23,7 @@ export function EditNameScreen() {
     const result = await updateMe({ profileInput })
     if (result.error) return
     allowLeaving()
-    navigation.goBack()
+    if (navigation.isFocused()) navigation.goBack()
     showMessage(t('account.nameSaved'))
   })
 

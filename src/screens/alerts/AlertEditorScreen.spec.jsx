@@ -255,3 +255,16 @@ it('says so when the alert no longer exists', async () => {
 
   expect(screen.getByText('This alert was deleted')).toBeOnTheScreen()
 })
+
+it('closes no other screen when the response arrives after the editor was closed', async () => {
+  const respondSlowly = () => new Promise((resolve) => setTimeout(resolve, 5000, TEST_ALERT))
+  await renderEditor({ routes: { 'POST /me/alerts': respondSlowly } })
+  await saveAlert()
+  await pressButton('Close')
+  await userEvent.press(screen.getByRole('tab', { name: 'My Space' }))
+  await pressButton(/Preferences/)
+
+  await advanceTime(5000)
+
+  expect(screen.getByText('Speed unit')).toBeOnTheScreen()
+})

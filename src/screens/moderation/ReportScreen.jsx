@@ -33,7 +33,7 @@ export function ReportScreen({ route }) {
     const result = await createReport({ reportInput: { targetType, targetId, ...values } })
     if (result.error) return
     allowLeaving()
-    navigation.goBack()
+    if (navigation.isFocused()) navigation.goBack()
     showMessage(t('moderation.report.done', { context: targetType }))
   })
 

@@ -1,6 +1,12 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native'
 
-import { createErrorResponse, renderApp, setOnline, TEST_MEMBER } from '../../../dev/testing'
+import {
+  advanceTime,
+  createErrorResponse,
+  renderApp,
+  setOnline,
+  TEST_MEMBER
+} from '../../../dev/testing'
 
 const renderReport = (response = {}) =>
   renderApp({ path: 'report/crew/post1', user: TEST_MEMBER, routes: { 'POST /reports': response } })
@@ -59,4 +65,17 @@ it('disables sending while offline', async () => {
   await setOnline(false)
 
   expect(getSendButton()).toBeDisabled()
+})
+
+it('closes no other screen when the response arrives after the form was closed', async () => {
+  await renderReport(() => new Promise((resolve) => setTimeout(resolve, 5000)))
+  await userEvent.press(screen.getByRole('radio', { name: /Fraud/ }))
+  await userEvent.press(getSendButton())
+  await userEvent.press(screen.getByRole('button', { name: 'Close' }))
+  await userEvent.press(screen.getByRole('tab', { name: 'My Space' }))
+  await userEvent.press(screen.getByRole('button', { name: /Preferences/ }))
+
+  await advanceTime(5000)
+
+  expect(screen.getByText('Speed unit')).toBeOnTheScreen()
 })

@@ -65,7 +65,7 @@ export function AlertForm({ alert, initialSpotId, spots }) {
 
   function closeEditor() {
     allowLeaving()
-    navigation.goBack()
+    if (navigation.isFocused()) navigation.goBack()
   }
 
   async function saveAlert(values) {
