@@ -12,18 +12,22 @@ import { checkNotifications, requestNotifications, RESULTS } from 'react-native-
  * @property {boolean} [isForeground] True when it arrived in the open app instead of being tapped.
  */
 
+// On Android only a request reveals that the permission is blocked; a check never does.
+let wasRequestRefused = false
+
 /** @returns {Promise<PushPermission>} */
 export async function getPermission() {
   const { status } = await checkNotifications()
   if (status === RESULTS.GRANTED) return 'granted'
   // The library's DENIED means that the permission can still be requested.
-  return status === RESULTS.DENIED ? 'undetermined' : 'denied'
+  return status === RESULTS.DENIED && !wasRequestRefused ? 'undetermined' : 'denied'
 }
 
 /** @returns {Promise<PushPermission>} */
 export async function requestPermission() {
   const { status } = await requestNotifications(['alert', 'sound'])
-  return status === RESULTS.GRANTED ? 'granted' : 'denied'
+  wasRequestRefused = status !== RESULTS.GRANTED
+  return wasRequestRefused ? 'denied' : 'granted'
 }
 
 /** Resolves to this phone's push token, or to null without a transport. It never prompts. */

@@ -4,6 +4,12 @@ import * as push from './push'
 
 jest.mock('react-native-permissions', () => require('react-native-permissions/mock'))
 
+// A granted request clears the adapter's record of an earlier refusal.
+beforeEach(() => {
+  requestNotifications.mockResolvedValue({ status: 'granted', settings: {} })
+  return push.requestPermission()
+})
+
 it.each([
   ['granted', 'granted'],
   ['denied', 'undetermined'],
@@ -13,6 +19,14 @@ it.each([
   checkNotifications.mockResolvedValue({ status, settings: {} })
 
   expect(await push.getPermission()).toBe(expected)
+})
+
+it('stays denied after a refusal, although the check on Android never answers blocked', async () => {
+  requestNotifications.mockResolvedValue({ status: 'blocked', settings: {} })
+  checkNotifications.mockResolvedValue({ status: 'denied', settings: {} })
+  await push.requestPermission()
+
+  expect(await push.getPermission()).toBe('denied')
 })
 
 it.each([
