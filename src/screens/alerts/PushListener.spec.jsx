@@ -102,6 +102,26 @@ it('opens the spot from a message that arrived in the open app', async () => {
   expect(screen.getByRole('heading', { name: SPOT.name })).toBeOnTheScreen()
 })
 
+describe('a message that arrives during a conversation', () => {
+  const CHAT_MESSAGE = { title: 'Marco T.', body: 'Still for sale?', isForeground: true }
+
+  it('shows no banner when it belongs to that conversation', async () => {
+    await renderApp({ path: 'threads/thread1', user: TEST_MEMBER })
+
+    await triggerMessage({ ...CHAT_MESSAGE, url: 'refolo://threads/thread1' })
+
+    expect(screen.queryByText(/Still for sale/)).not.toBeOnTheScreen()
+  })
+
+  it('shows a banner when it belongs to another conversation', async () => {
+    await renderApp({ path: 'threads/thread1', user: TEST_MEMBER })
+
+    await triggerMessage({ ...CHAT_MESSAGE, url: 'refolo://threads/thread2' })
+
+    expect(screen.getByText(/Still for sale/)).toBeOnTheScreen()
+  })
+})
+
 it('ignores a link to anything else', async () => {
   await renderApp({ user: TEST_MEMBER })
 
