@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useEffect, useEffectEvent, useState } from 'react'
 import { useSelector } from 'react-redux'
 
-import { selectIsMember, selectUser } from '../../store'
+import { selectExpiredUserId, selectIsMember, selectUser, selectUserId } from '../../store'
 import { useMemberGate } from '../../ui'
 import { CodeStep } from './components/CodeStep'
 import { EmailStep } from './components/EmailStep'
@@ -12,9 +12,16 @@ import { ProfileStep } from './components/ProfileStep'
 function useResumeAfterSignIn() {
   const navigation = useNavigation()
   const isMember = useSelector(selectIsMember)
+  const userId = useSelector(selectUserId)
+  const expiredUserId = useSelector(selectExpiredUserId)
   const { takePendingAction, cancelPendingAction } = useMemberGate()
 
   const resumeAction = useEffectEvent(() => {
+    if (expiredUserId !== null && expiredUserId !== userId) {
+      // The screens underneath hold the previous member's forms and conversations.
+      navigation.popToTop()
+      return
+    }
     const action = takePendingAction()
     navigation.goBack()
     action?.()

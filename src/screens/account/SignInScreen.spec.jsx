@@ -205,11 +205,55 @@ describe('pending action', () => {
   })
 })
 
-it('reopens and clears the token after a 401', async () => {
-  const routes = { 'GET /me': createErrorResponse(401, 'unauthorized') }
+describe('after a 401', () => {
+  const OTHER_MEMBER = { ...TEST_MEMBER, id: 'member2', email: 'marco@example.org' }
+  const NOTE = 'Asks for a deposit'
 
-  await renderApp({ path: 'about', user: TEST_MEMBER, routes })
+  async function expireSessionInForm() {
+    const routes = { ...SIGN_IN_ROUTES, 'POST /reports': createErrorResponse(401, 'unauthorized') }
+    const server = await renderApp({ path: 'report/ad/ad1', user: TEST_MEMBER, routes })
+    await userEvent.press(screen.getByRole('radio', { name: /Fraud/ }))
+    fireEvent.changeText(screen.getByLabelText('Details (optional)'), NOTE)
+    await userEvent.press(getButton('Send report'))
+    await advanceTime(100)
+    return server
+  }
 
-  expect(await screen.findByText('Come aboard')).toBeOnTheScreen()
-  expect(await fakeServices.keychain.readToken()).toBeNull()
+  async function signInAs(server, user) {
+    server.routes['POST /auth/verify'] = { token: 'new-token', user }
+    server.routes['GET /me'] = user
+    await submitEmail(user.email)
+    await enterCode()
+    await advanceTime(100)
+  }
+
+  it('reopens and says why', async () => {
+    await expireSessionInForm()
+
+    expect(screen.getByText(/^Your session has ended/)).toBeOnTheScreen()
+  })
+
+  it('clears the token', async () => {
+    await expireSessionInForm()
+
+    expect(await fakeServices.keychain.readToken()).toBeNull()
+  })
+
+  it('returns the same member to their form', async () => {
+    const server = await expireSessionInForm()
+
+    await signInAs(server, TEST_MEMBER)
+
+    expect(screen.getByLabelText('Details (optional)')).toHaveDisplayValue(NOTE)
+  })
+
+  it("closes the first member's conversation when another member signs in", async () => {
+    const unauthorized = createErrorResponse(401, 'unauthorized')
+    const routes = { ...SIGN_IN_ROUTES, 'GET /me': unauthorized }
+    const server = await renderApp({ path: 'threads/thread1', user: TEST_MEMBER, routes })
+
+    await signInAs(server, OTHER_MEMBER)
+
+    expect(screen.getByRole('tab', { name: 'News' })).toBeOnTheScreen()
+  })
 })

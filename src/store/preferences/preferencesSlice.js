@@ -1,11 +1,11 @@
-import { createSlice } from '@reduxjs/toolkit'
+import { createSlice, isAnyOf } from '@reduxjs/toolkit'
 
 import { getDeviceLanguage } from '../../i18n'
-import { sessionStarted, userUpdated } from '../session'
+import { sessionExpired, sessionStarted, signedOut, userUpdated } from '../session'
 
-// What a new account takes from the phone. E-mail alerts need each member's own consent.
-const INHERITED_KEYS = ['units', 'language', 'appearance', 'homeSpotId', 'notificationsEnabled']
-const ACCOUNT_KEYS = [...INHERITED_KEYS, 'emailAlertsEnabled']
+// What a new account takes from the phone. Notifications are each member's own choice.
+const INHERITED_KEYS = ['units', 'language', 'appearance', 'homeSpotId']
+const ACCOUNT_KEYS = [...INHERITED_KEYS, 'notificationsEnabled', 'emailAlertsEnabled']
 
 const resolveLanguage = (language) => language ?? getDeviceLanguage()
 const getValue = (state, key) => (key === 'language' ? resolveLanguage(state.language) : state[key])
@@ -53,6 +53,10 @@ export const preferencesSlice = createSlice({
       applyAccountValues(state, user)
     })
     builder.addCase(userUpdated, (state, { payload: user }) => applyAccountValues(state, user))
+    // The home spot reveals where a member sails, so the phone's next user must not see it.
+    builder.addMatcher(isAnyOf(signedOut, sessionExpired), (state) => {
+      if (!state.unsyncedKeys.includes('homeSpotId')) state.homeSpotId = null
+    })
   },
   selectors: {
     selectPreferences: (state) => state,

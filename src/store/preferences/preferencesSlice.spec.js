@@ -1,8 +1,9 @@
-import { sessionExpired, sessionStarted, userUpdated } from '../session'
+import { sessionExpired, sessionStarted, signedOut, userUpdated } from '../session'
 import {
   preferencesChanged,
   preferencesSlice,
   preferencesUploaded,
+  selectHomeSpotId,
   selectUnits,
   selectUnsyncedPreferences
 } from './preferencesSlice'
@@ -35,9 +36,34 @@ it("gives a new account the phone's preferences, without the consent to e-mail",
     units: 'kmh',
     language: 'it',
     appearance: 'system',
-    homeSpotId: 'gallico',
-    notificationsEnabled: true
+    homeSpotId: 'gallico'
   })
+})
+
+it("keeps one member's push opt-out from the next new account", () => {
+  const state = reduceActions(
+    startSession({ notificationsEnabled: false }),
+    signedOut(),
+    startSession({ id: 'member2', isProfileComplete: false })
+  )
+
+  expect(state.preferences.notificationsEnabled).toBe(true)
+})
+
+it.each([signedOut(), sessionExpired()])("clears the account's home spot on $type", (action) => {
+  const state = reduceActions(startSession({ homeSpotId: 'gallico' }), action)
+
+  expect(selectHomeSpotId(state)).toBeNull()
+})
+
+it('keeps a home spot that the account has not stored yet on a 401', () => {
+  const state = reduceActions(
+    startSession(),
+    preferencesChanged({ homeSpotId: 'gallico' }),
+    sessionExpired()
+  )
+
+  expect(selectHomeSpotId(state)).toBe('gallico')
 })
 
 it("replaces a visitor's preferences with those of an existing account", () => {

@@ -3,7 +3,7 @@ import { createSlice, isAnyOf } from '@reduxjs/toolkit'
 export const sessionSlice = createSlice({
   name: 'session',
   // Only `user` is persisted here. The token is stored in the keychain.
-  initialState: { user: null, token: null, signInRequestCount: 0 },
+  initialState: { user: null, token: null, expiredUserId: null, signInRequestCount: 0 },
   reducers: {
     sessionStarted(state, { payload: { token, user } }) {
       state.token = token
@@ -20,11 +20,13 @@ export const sessionSlice = createSlice({
       state.user = null
     },
     sessionExpired(state) {
+      state.expiredUserId = state.user?.id ?? null
       state.token = null
       state.user = null
       state.signInRequestCount += 1
     },
     signInRequested(state) {
+      state.expiredUserId = null
       state.signInRequestCount += 1
     }
   },
@@ -34,6 +36,8 @@ export const sessionSlice = createSlice({
     selectToken: (state) => state.token,
     /** True when the user is signed in, has a display name and has accepted the terms. */
     selectIsMember: (state) => state.user?.isProfileComplete === true,
+    /** The user whose 401 last opened sign-in, or null when an action opened it. */
+    selectExpiredUserId: (state) => state.expiredUserId,
     selectSignInRequestCount: (state) => state.signInRequestCount
   }
 })
@@ -46,7 +50,13 @@ export const {
   sessionExpired,
   signInRequested
 } = sessionSlice.actions
-export const { selectUser, selectUserId, selectToken, selectIsMember, selectSignInRequestCount } =
-  sessionSlice.selectors
+export const {
+  selectUser,
+  selectUserId,
+  selectToken,
+  selectIsMember,
+  selectExpiredUserId,
+  selectSignInRequestCount
+} = sessionSlice.selectors
 
 export const isSessionChange = isAnyOf(sessionStarted, signedOut, sessionExpired)

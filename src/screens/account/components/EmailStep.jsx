@@ -1,7 +1,8 @@
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { useSelector } from 'react-redux'
 
-import { api, INPUT_LIMITS } from '../../../store'
+import { api, INPUT_LIMITS, selectExpiredUserId } from '../../../store'
 import { Button, Notice, TextField, useFormat } from '../../../ui'
 import { useOpenLink } from '../useOpenLink'
 import { SignInStep } from './SignInStep'
@@ -13,6 +14,7 @@ export function EmailStep({ initialEmail, onCodeSent }) {
   const { t } = useTranslation()
   const { formatError, language } = useFormat()
   const { openPublicPage } = useOpenLink()
+  const context = useSelector(selectExpiredUserId) ? 'expired' : undefined
   const { control, handleSubmit } = useForm({
     mode: 'onTouched',
     defaultValues: { email: initialEmail }
@@ -29,8 +31,8 @@ export function EmailStep({ initialEmail, onCodeSent }) {
   return (
     <SignInStep
       icon="sail-boat"
-      title={t('account.signIn.emailTitle')}
-      message={t('account.signIn.emailMessage')}
+      title={t('account.signIn.emailTitle', { context })}
+      message={t('account.signIn.emailMessage', { context })}
       button={{
         label: t(error ? 'common.retry' : 'account.signIn.sendCode'),
         isLoading,
