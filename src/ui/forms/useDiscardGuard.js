@@ -1,7 +1,9 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native'
-import { useRef } from 'react'
+import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useSelector } from 'react-redux'
 
+import { selectUserId } from '../../store'
 import { useFeedback } from '../overlays/FeedbackProvider'
 
 /**
@@ -13,8 +15,12 @@ export function useDiscardGuard(hasChanges, onDiscard) {
   const navigation = useNavigation()
   const { askConfirmation } = useFeedback()
   const isLeavingAllowedRef = useRef(false)
+  const userId = useSelector(selectUserId)
+  const [ownerId] = useState(userId)
+  // When another member signs in after a 401, the form closes without showing them its content.
+  const isOwnerReplaced = ownerId !== null && userId !== null && userId !== ownerId
 
-  usePreventRemove(hasChanges, async ({ data }) => {
+  usePreventRemove(hasChanges && !isOwnerReplaced, async ({ data }) => {
     if (!isLeavingAllowedRef.current) {
       const isConfirmed = await askConfirmation({
         title: t('form.discardTitle'),
