@@ -12,8 +12,8 @@ function buildBundle(platform, bundlePath) {
   const optionByName = {
     platform,
     dev: 'false',
-    // As in the Gradle and Xcode builds, hermesc optimises the bundle instead of a minifier.
-    minify: 'false',
+    // android/app/build.gradle and ios/.xcode.env set the same option.
+    minify: 'true',
     'entry-file': 'index.js',
     'bundle-output': bundlePath,
     'sourcemap-output': `${bundlePath}.map`
