@@ -7,13 +7,15 @@ import { version } from '../../../package.json'
 import { selectRegion } from '../../store'
 import { useTheme } from '../../styles'
 import { Icon, ListRow, Screen, SectionTitle, Text } from '../../ui'
+import { useOpenLink } from '../news'
 import { AppIcon } from './components/AppIcon'
-import { useOpenLink } from './useOpenLink'
+import { useOpenPublicPage } from './useOpenPublicPage'
 
 export function AboutScreen() {
   const { t } = useTranslation()
   const { tw } = useTheme()
-  const { openLink, openPublicPage } = useOpenLink()
+  const openLink = useOpenLink()
+  const openPublicPage = useOpenPublicPage()
   const navigation = useNavigation()
   const region = useSelector(selectRegion)
   const linkProps = { role: 'link', trailing: <Icon name="open-in-new" size={20} /> }

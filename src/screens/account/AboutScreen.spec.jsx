@@ -18,7 +18,7 @@ it('explains when the phone has no mail app', async () => {
 
   await userEvent.press(screen.getByRole('link', { name: /editor@example.org/ }))
 
-  expect(await screen.findByText(/^No app on this phone/)).toBeOnTheScreen()
+  expect(await screen.findByText("This link can't be opened.")).toBeOnTheScreen()
 })
 
 it("shows a library's own copyright notice above the shared terms", async () => {

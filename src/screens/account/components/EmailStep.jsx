@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux'
 
 import { api, INPUT_LIMITS, selectExpiredUserId } from '../../../store'
 import { Button, Notice, TextField, useFormat } from '../../../ui'
-import { useOpenLink } from '../useOpenLink'
+import { useOpenPublicPage } from '../useOpenPublicPage'
 import { SignInStep } from './SignInStep'
 
 const { pattern, maxLength } = INPUT_LIMITS.CodeRequestInput.email
@@ -13,7 +13,7 @@ const isValidEmail = (email) => email.length <= maxLength && new RegExp(pattern)
 export function EmailStep({ initialEmail, onCodeSent }) {
   const { t } = useTranslation()
   const { formatError, language } = useFormat()
-  const { openPublicPage } = useOpenLink()
+  const openPublicPage = useOpenPublicPage()
   const context = useSelector(selectExpiredUserId) ? 'expired' : undefined
   const { control, handleSubmit } = useForm({
     mode: 'onTouched',

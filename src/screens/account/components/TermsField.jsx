@@ -4,13 +4,13 @@ import { View } from 'react-native'
 
 import { useTheme } from '../../../styles'
 import { Card, FieldMessage, Icon, Text, Touchable } from '../../../ui'
-import { useOpenLink } from '../useOpenLink'
+import { useOpenPublicPage } from '../useOpenPublicPage'
 
 /** A summary of the community terms, and the checkbox that accepts them. */
 export function TermsField({ control }) {
   const { t } = useTranslation()
   const { tw } = useTheme()
-  const { openPublicPage } = useOpenLink()
+  const openPublicPage = useOpenPublicPage()
   const { field, fieldState } = useController({
     control,
     name: 'acceptTerms',
