@@ -55,6 +55,9 @@ test('posts', async ({ page }) => {
     await page.getByText(translate('crew.fields.port')).waitFor()
     await saveScreenshot(page, name)
   }
+  await overrideResponse(page, '/crew-posts/pending', 'loading')
+  await page.goto('/crew-posts/pending')
+  await saveScreenshot(page, 'crew-post-loading')
 })
 
 test('editor', async ({ page }) => {
@@ -62,11 +65,17 @@ test('editor', async ({ page }) => {
   await page.goto('/crew-post-editor')
   await page.getByRole('radio', { name: 'Messina' }).waitFor()
   await saveScreenshot(page, 'crew-editor')
-  await clickButton(page, 'crew.editor.publish')
+  await clickButton(page, 'listings.publish')
   await saveScreenshot(page, 'crew-editor-invalid')
   await page.goto('/crew-post-editor?postId=strait-night-race')
   await page.getByText(translate('crew.editor.descriptionHints.seeking-crew')).click()
   await saveScreenshot(page, 'crew-editor-edit')
+  await clickButton(page, 'crew.editor.morePlaces')
+  await page.getByRole('button', { name: translate('common.close'), exact: true }).click()
+  await saveScreenshot(page, 'crew-editor-leave')
+  await page.reload()
+  await page.getByText(translate('listings.restored')).waitFor()
+  await saveScreenshot(page, 'crew-editor-restored')
 })
 
 test('own posts', async ({ page }) => {
@@ -82,4 +91,7 @@ test('own posts signed out', async ({ page }) => {
   await page.goto('/my-crew-posts')
   await page.getByText(translate('crew.mine.signedOutMessage')).waitFor()
   await saveScreenshot(page, 'crew-mine-signed-out')
+  await page.goto('/crew-post-editor')
+  await page.getByText(translate('listings.signedOutMessage')).waitFor()
+  await saveScreenshot(page, 'crew-editor-signed-out')
 })

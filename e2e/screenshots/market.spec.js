@@ -42,7 +42,7 @@ for (const [stateName, state] of Object.entries(LIST_STATES)) {
 
 test('ad', async ({ page }) => {
   await page.goto('/ads/ad-kite')
-  await getButton(page, 'market.contact').waitFor()
+  await getButton(page, 'messages.contact').waitFor()
   await saveScreenshot(page, 'ad')
   await getButton(page, 'photos.enlarge', { number: 1, total: 3 }).click()
   await getButton(page, 'photos.next').click()
@@ -81,9 +81,9 @@ test('signed out', async ({ page }) => {
 test('editor', async ({ page }) => {
   await signIn(page)
   await page.goto('/ad-editor')
-  await getButton(page, 'market.actions.publish').waitFor()
+  await getButton(page, 'listings.publish').waitFor()
   await saveScreenshot(page, 'ad-editor')
-  await getButton(page, 'market.actions.publish').click()
+  await getButton(page, 'listings.publish').click()
   await saveScreenshot(page, 'ad-editor-invalid')
 
   await fillAdForm(page, { title: 'Freeride kite 9 m', price: '620' })
@@ -99,7 +99,7 @@ test('editor', async ({ page }) => {
   await saveScreenshot(page, 'ad-editor-leave')
   await page.goto('/my-ads')
   await saveScreenshot(page, 'my-ads-unfinished')
-  await page.getByText(translate('market.myAds.unfinished')).click()
+  await page.getByText(translate('listings.unfinished')).click()
   await saveScreenshot(page, 'ad-editor-restored')
 })
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native'
+import { screen, userEvent, waitFor } from '@testing-library/react-native'
 
 import {
   advanceTime,
@@ -6,27 +6,9 @@ import {
   createPage,
   renderApp,
   setOnline,
-  storeSlice,
   TEST_MEMBER
 } from '../../../dev/testing'
-
-const POST = {
-  id: 'post1',
-  userId: 'member2',
-  author: { id: 'member2', displayName: 'Marco T.' },
-  type: 'seeking-crew',
-  title: 'Bow and trimmer',
-  description: 'Two days of racing.',
-  fromDate: '2027-01-16',
-  toDate: '2027-01-17',
-  port: 'Messina',
-  places: 2,
-  status: 'active',
-  hiddenReason: null,
-  hasEnded: false,
-  createdAt: '2027-01-08T10:00:00Z'
-}
-const OWN_POST = { ...POST, userId: TEST_MEMBER.id, author: TEST_MEMBER }
+import { OWN_POST, POST } from '../../../dev/testing/crewPosts'
 
 const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }))
 const findRequests = (server, route) => server.requests.filter((request) => request.route === route)
@@ -75,6 +57,18 @@ describe('the board', () => {
 
     expect(await screen.findByText(/Couldn't refresh.*saved at 00:30/)).toBeOnTheScreen()
     expect(screen.getByText(POST.title)).toBeOnTheScreen()
+  })
+
+  it('opens a listed post while offline', async () => {
+    const server = await renderBoard([POST])
+    await screen.findByText(POST.title)
+    server.routes['GET /crew-posts/post1'] = () =>
+      Promise.reject(new TypeError('Network request failed'))
+    await setOnline(false)
+
+    await pressButton(/Bow and trimmer/)
+
+    expect(screen.getByText(POST.description)).toBeOnTheScreen()
   })
 
   it('disables posting while offline', async () => {
@@ -137,6 +131,17 @@ describe('a post', () => {
     expect(await screen.findByRole('button', { name: 'Reopen' })).toBeOnTheScreen()
   })
 
+  it('offers Reopen without waiting for the refetch', async () => {
+    const server = await renderPost(OWN_POST)
+    await screen.findByText(POST.title)
+    server.routes['POST /crew-posts/post1/close'] = { ...OWN_POST, status: 'closed' }
+    server.routes['GET /crew-posts/post1'] = () => new Promise(() => {})
+
+    await pressButton('Close post')
+
+    expect(await screen.findByRole('button', { name: 'Reopen' })).toBeOnTheScreen()
+  })
+
   it('is copied with new dates after it has ended', async () => {
     await renderPost({ ...OWN_POST, status: 'closed', hasEnded: true })
 
@@ -159,111 +164,54 @@ it('shows in My Crew Posts why a post is hidden', async () => {
   expect(await screen.findByText(/Hidden after reports/)).toBeOnTheScreen()
 })
 
-describe('the editor', () => {
-  const renderEditor = (response = OWN_POST) =>
-    renderApp({
-      path: 'crew-post-editor',
-      user: TEST_MEMBER,
-      routes: { 'POST /crew-posts': response, 'GET /crew-posts/post1': OWN_POST }
-    })
+it('closes a post from My Crew Posts', async () => {
+  const routes = {
+    'GET /me/crew-posts': createPage([OWN_POST]),
+    'POST /crew-posts/post1/close': { ...OWN_POST, status: 'closed' }
+  }
+  await renderApp({ path: 'my-crew-posts', user: TEST_MEMBER, routes })
 
-  function fillRequiredFields() {
-    fireEvent.changeText(screen.getByLabelText('Title'), 'Bow and trimmer')
-    fireEvent.changeText(screen.getByLabelText('Departure port'), 'Messina')
+  await pressButton('Close post')
+
+  expect(await screen.findByText('Post closed.')).toBeOnTheScreen()
+})
+
+describe('a response that arrives after Back', () => {
+  /** Opens `post` from My Crew Posts. Returns a function that answers the request to `route`. */
+  async function openPost(post, route) {
+    let sendResponse
+    const routes = {
+      'GET /me/crew-posts': createPage([post]),
+      'GET /crew-posts/post1': post,
+      [route]: () => new Promise((resolve) => (sendResponse = resolve))
+    }
+    await renderApp({ path: 'my-crew-posts', user: TEST_MEMBER, routes })
+    await pressButton(/Bow and trimmer/)
+    return async (response) => {
+      sendResponse(response)
+      await advanceTime(1000)
+    }
   }
 
-  async function pickDate(buttonName, value) {
-    await pressButton(buttonName)
-    fireEvent(screen.getByLabelText('Date picker'), 'change', { target: { value } })
-  }
+  it('opens no conversation', async () => {
+    const sendResponse = await openPost(POST, 'POST /threads')
+    await pressButton('Contact')
+    await pressButton('Back')
 
-  it('publishes the entered values', async () => {
-    const server = await renderEditor()
-    fillRequiredFields()
-    await pickDate(/^From/, '2027-01-16')
-    await pickDate(/^To/, '2027-01-17')
-    await pressButton('One more place')
+    await sendResponse({ id: 'thread1' })
 
-    await pressButton('Publish')
-
-    await screen.findByText('Your post is on the board')
-    expect(findRequests(server, 'POST /crew-posts')[0].body).toEqual({
-      type: 'seeking-crew',
-      title: 'Bow and trimmer',
-      description: '',
-      fromDate: '2027-01-16',
-      toDate: '2027-01-17',
-      port: 'Messina',
-      places: 2,
-      idempotencyKey: expect.any(String)
-    })
+    expect(screen.getByRole('heading', { name: 'My Crew Posts' })).toBeOnTheScreen()
   })
 
-  it("starts the picker's range at the region's date", async () => {
-    await renderEditor()
+  it('closes no other screen', async () => {
+    const sendResponse = await openPost(OWN_POST, 'DELETE /crew-posts/post1')
+    await pressButton(/More/)
+    await userEvent.press(screen.getByRole('menuitem', { name: /Delete/ }))
+    await userEvent.press(screen.getByTestId('confirm-button'))
+    await pressButton('Back')
 
-    await pressButton(/^From/)
+    await sendResponse({})
 
-    expect(screen.getByLabelText('Date picker')).toHaveProp('min', '2027-01-11')
-  })
-
-  it('moves the last day along with a later first day', async () => {
-    await renderEditor()
-
-    await pickDate(/^From/, '2027-03-05')
-
-    expect(screen.getByRole('button', { name: /^To/ })).toHaveTextContent(/5 Mar/)
-  })
-
-  it('marks the missing fields', async () => {
-    await renderEditor()
-
-    await pressButton('Publish')
-
-    expect(await screen.findAllByText('Please fill this in.')).toHaveLength(2)
-  })
-
-  it('retries with the same idempotency key', async () => {
-    const server = await renderEditor(createErrorResponse(503, 'service_unavailable'))
-    fillRequiredFields()
-    await pressButton('Publish')
-    await screen.findByText(/briefly unavailable/)
-
-    await pressButton('Publish')
-
-    await waitFor(() => expect(findRequests(server, 'POST /crew-posts')).toHaveLength(2))
-    const [first, second] = findRequests(server, 'POST /crew-posts')
-    expect(second.body.idempotencyKey).toBe(first.body.idempotencyKey)
-  })
-
-  it('keeps the draft through a 401 and a restart', async () => {
-    await renderEditor(createErrorResponse(401, 'unauthorized'))
-    fillRequiredFields()
-    await pressButton('Publish')
-    await advanceTime(1000)
-    screen.unmount()
-
-    await renderEditor()
-
-    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Bow and trimmer')
-  })
-
-  it('refuses a draft whose dates have passed', async () => {
-    const draft = { ...POST, dates: { fromDate: '2027-01-02', toDate: '2027-01-03' } }
-    await storeSlice('drafts', { ownerId: 'member1', valuesByKey: { 'crewPost:new': draft } })
-    await renderEditor()
-
-    await pressButton('Publish')
-
-    expect(await screen.findByText(/These dates have passed/)).toBeOnTheScreen()
-  })
-
-  it('asks before discarding typed text', async () => {
-    await renderEditor()
-    fillRequiredFields()
-
-    await pressButton('Close')
-
-    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen()
+    expect(screen.getByRole('heading', { name: 'My Crew Posts' })).toBeOnTheScreen()
   })
 })

@@ -1,8 +1,8 @@
 import { useSelector } from 'react-redux'
 
-import { api, selectUserId, useCachedQuery } from '../../store'
+import { api, selectIsMember, useCachedQuery } from '../../store'
 
 export function useMyCrewPostCount() {
-  const userId = useSelector(selectUserId)
-  return useCachedQuery(api.endpoints.countMyCrewPosts, undefined, { skip: !userId }).data?.count
+  const isMember = useSelector(selectIsMember)
+  return useCachedQuery(api.endpoints.countMyCrewPosts, undefined, { skip: !isMember }).data?.count
 }

@@ -4,10 +4,10 @@ import { useSelector } from 'react-redux'
 
 import { api, selectUserId, useCachedQuery } from '../../store'
 import { HeaderButton, QueryView, Screen, useRefreshControl, useShareLink } from '../../ui'
+import { ContactButton } from '../messages'
 import { AdDetails } from './components/AdDetails'
+import { AdOwnerBar } from './components/AdOwnerBar'
 import { AdSkeleton } from './components/AdSkeleton'
-import { ContactButton } from './components/ContactButton'
-import { OwnerFooter } from './components/OwnerFooter'
 import { SellerSection } from './components/SellerSection'
 
 export function AdScreen({ route }) {
@@ -27,7 +27,8 @@ export function AdScreen({ route }) {
       onPress={() => shareLink({ title: ad.title, path: `/share/ads/${ad.id}` })}
     />
   )
-  const footer = isOwner ? <OwnerFooter ad={ad} /> : isActive && <ContactButton ad={ad} />
+  const contactButton = isActive && <ContactButton subjectType="ad" subjectId={ad.id} />
+  const footer = isOwner ? <AdOwnerBar ad={ad} /> : contactButton
 
   return (
     <Screen title={t('community.market')} query={query} actions={shareButton} footer={footer}>

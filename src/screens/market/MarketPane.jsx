@@ -1,11 +1,11 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { useSelector } from 'react-redux'
 
-import { api, INPUT_LIMITS, OFFLINE_POLICY, selectIsOnline, usePagedQuery } from '../../store'
+import { api, INPUT_LIMITS, OFFLINE_POLICY, usePagedQuery } from '../../store'
 import { useTheme } from '../../styles'
-import { ChipGroup, ConnectionBanner, SearchField } from '../../ui'
+import { ChipGroup, SearchField } from '../../ui'
+import { RefreshFailureBanner } from '../listings'
 import { AdCard } from './components/AdCard'
 import { AdGridSkeleton } from './components/AdGridSkeleton'
 import { AdList } from './components/AdList'
@@ -13,7 +13,6 @@ import { AdList } from './components/AdList'
 export function MarketPane() {
   const { t } = useTranslation()
   const { tw } = useTheme()
-  const isOnline = useSelector(selectIsOnline)
   const [searchText, setSearchText] = useState('')
   const [category, setCategory] = useState(undefined)
   const query = usePagedQuery(
@@ -60,8 +59,7 @@ export function MarketPane() {
         value={category}
         onChange={setCategory}
       />
-      {/* The screen's own banner covers being offline, but does not know this query. */}
-      {isOnline && <ConnectionBanner query={query} />}
+      <RefreshFailureBanner query={query} />
       <AdList
         // Another filter starts at the top of its list.
         key={`${category}:${searchText}`}

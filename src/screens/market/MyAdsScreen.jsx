@@ -3,9 +3,10 @@ import { useSelector } from 'react-redux'
 
 import { api, selectIsMember, usePagedQuery } from '../../store'
 import { Screen, SignedOutState } from '../../ui'
+import { UnfinishedListingRow } from '../listings'
+import { getAdDraftKey } from './adDraft'
 import { AdList } from './components/AdList'
 import { MyAdRow } from './components/MyAdRow'
-import { UnfinishedAdRow } from './components/UnfinishedAdRow'
 
 export function MyAdsScreen() {
   const { t } = useTranslation()
@@ -16,7 +17,11 @@ export function MyAdsScreen() {
     <Screen title={t('market.myAds.title')} query={query}>
       {isMember ? (
         <>
-          <UnfinishedAdRow />
+          <UnfinishedListingRow
+            draftKey={getAdDraftKey()}
+            defaultTitle={t('market.editor.newTitle')}
+            editorRouteName="AdEditor"
+          />
           <AdList
             query={query}
             ItemComponent={MyAdRow}

@@ -1,24 +1,22 @@
-import { useEffect, useState } from 'react'
+import { useMemo } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { Keyboard } from 'react-native'
-import { shallowEqual, useDispatch, useStore } from 'react-redux'
+import { shallowEqual } from 'react-redux'
 
-import { cacheAd, draftDeleted, draftSaved, saveAd, selectDraft } from '../../store'
+import { saveAd } from '../../store'
 import { usePhotoUploads } from '../../ui'
+import { useInitialDraft, useListingEditor } from '../listings'
 import { createAdDraft, getAdDraftKey, toAdContent } from './adDraft'
 
 const getPhotoIds = (photos) => photos.map((photo) => photo.id)
 
 /** The state of the editor for `ad`, or for a new ad. Every change is kept on the phone. */
-export function useAdEditor(ad, { onSaved, onInvalid }) {
-  const { language } = useTranslation().i18n
-  const dispatch = useDispatch()
-  const store = useStore()
+export function useAdEditor(ad, onInvalid) {
+  const { t, i18n } = useTranslation()
   const draftKey = getAdDraftKey(ad?.id)
-  const [unchangedDraft] = useState(() => createAdDraft(ad, language))
-  const [restoredDraft] = useState(() => selectDraft(store.getState(), draftKey))
-  const initialDraft = restoredDraft ?? unchangedDraft
+  const { unchangedDraft, initialDraft, isRestored } = useInitialDraft(draftKey, () =>
+    createAdDraft(ad, i18n.language)
+  )
   const { idempotencyKey } = initialDraft
 
   const { control, handleSubmit } = useForm({
@@ -28,45 +26,38 @@ export function useAdEditor(ad, { onSaved, onInvalid }) {
   const values = useWatch({ control })
   const uploads = usePhotoUploads(initialDraft.photos)
   const { photos } = uploads
-  const [submission, setSubmission] = useState({})
-  const hasChanges =
-    !shallowEqual(values, unchangedDraft.values) ||
-    !shallowEqual(getPhotoIds(photos), getPhotoIds(unchangedDraft.photos))
+  // The store freezes what it receives, and react-hook-form mutates its own objects.
+  const draft = useMemo(
+    () => ({ values: { ...values }, photos, idempotencyKey }),
+    [values, photos, idempotencyKey]
+  )
+  const editor = useListingEditor({
+    draftKey,
+    draft,
+    hasChanges:
+      !shallowEqual(values, unchangedDraft.values) ||
+      !shallowEqual(getPhotoIds(photos), getPhotoIds(unchangedDraft.photos)),
+    isEditing: ad !== undefined,
+    getDetailRoute: ({ id }) => ['Ad', { adId: id }]
+  })
+  const isUnpublished = !ad || ad.status === 'draft'
 
-  useEffect(() => {
-    // The store freezes what it receives, and react-hook-form mutates its own objects.
-    const draft = { values: { ...values }, photos, idempotencyKey }
-    const isDraftNeeded = hasChanges && !submission.isSaved
-    dispatch(isDraftNeeded ? draftSaved({ key: draftKey, values: draft }) : draftDeleted(draftKey))
-  }, [dispatch, draftKey, hasChanges, idempotencyKey, photos, submission.isSaved, values])
-
-  async function save(validValues, isPublishing) {
-    const content = toAdContent(validValues, photos, language)
-    Keyboard.dismiss()
-    setSubmission({ isPending: true })
-    try {
-      const savedAd = await dispatch(
-        saveAd({ adId: ad?.id, content, isPublishing, idempotencyKey })
-      )
-      setSubmission({ isSaved: true })
-      // The editor may have been closed while the request was pending.
-      dispatch(draftDeleted(draftKey))
-      dispatch(cacheAd(savedAd, Date.now()))
-      onSaved(savedAd, isPublishing)
-    } catch (error) {
-      uploads.removePurgedPhotos(error)
-      setSubmission({ error })
-    }
+  function saveValues(validValues, isPublishing) {
+    const content = toAdContent(validValues, photos, i18n.language)
+    const savedMessageKey = isUnpublished ? 'market.done.saveDraft' : 'listings.changesSaved'
+    return editor.saveListing(saveAd({ adId: ad?.id, content, isPublishing, idempotencyKey }), {
+      successMessage: t(isPublishing ? 'market.done.publish' : savedMessageKey),
+      onError: uploads.removePurgedPhotos
+    })
   }
 
   return {
+    ...editor,
     control,
     uploads,
-    hasChanges,
-    isRestored: restoredDraft !== undefined,
-    submission,
-    submit: (isPublishing) =>
-      handleSubmit((validValues) => save(validValues, isPublishing), onInvalid)(),
-    deleteDraft: () => dispatch(draftDeleted(draftKey))
+    isRestored,
+    isUnpublished,
+    submitForm: (isPublishing) =>
+      handleSubmit((validValues) => saveValues(validValues, isPublishing), onInvalid)()
   }
 }

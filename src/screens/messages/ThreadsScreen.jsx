@@ -13,7 +13,7 @@ export function ThreadsScreen() {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const userId = useSelector(selectUserId)
-  const query = usePagedQuery(api.endpoints.threadPages, undefined, { skip: !userId })
+  const query = usePagedQuery(api.endpoints.listThreadPages, undefined, { skip: !userId })
   if (!userId) return <SignedOutMessages />
 
   return (

@@ -1,8 +1,8 @@
 import { ConversationScreen } from './ConversationScreen'
 import { ThreadsScreen } from './ThreadsScreen'
 
+export { ContactButton } from './ContactButton'
 export { MessagingProvider } from './MessagingProvider'
-export { useContactPoster } from './useContactPoster'
 export { useUnreadCount } from './useUnreadCount'
 
 export const messagesRoutes = {

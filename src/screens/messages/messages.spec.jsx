@@ -2,105 +2,11 @@ import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/rea
 import { AppState, FlatList } from 'react-native'
 
 import { createRealtime } from '../../../dev/fakes/realtime'
-import {
-  advanceTime,
-  createErrorResponse,
-  createPage,
-  renderApp,
-  setOnline,
-  TEST_MEMBER
-} from '../../../dev/testing'
+import { advanceTime, createErrorResponse, createPage, renderApp } from '../../../dev/testing'
+import { POST } from '../../../dev/testing/crewPosts'
+import { createMessage, PEER, renderMessaging } from '../../../dev/testing/messaging'
 
-const PEER = { id: 'member2', displayName: 'Marco T.' }
-const THREAD = {
-  id: 'thread1',
-  subjectType: 'crew',
-  subjectId: 'post1',
-  peer: PEER,
-  subject: {
-    title: 'Bow and trimmer',
-    isAvailable: true,
-    fromDate: '2027-01-16',
-    toDate: '2027-01-17'
-  },
-  lastMessage: null,
-  canSend: true
-}
-
-const createMessage = (sequence, overrides) => ({
-  id: `message${sequence}`,
-  threadId: THREAD.id,
-  senderId: PEER.id,
-  sequence,
-  text: `Text ${sequence}`,
-  sentAt: '2027-01-10T09:00:00Z',
-  idempotencyKey: null,
-  ...overrides
-})
-
-/** Serves one thread whose stored messages are the mutable array `messages`. */
-function createThreadServer(messages, threadOverrides) {
-  let lastReadSequence = 0
-  const countUnread = () => messages.length - lastReadSequence
-  const describeThread = () => ({
-    ...THREAD,
-    lastMessage: messages.at(-1) ?? null,
-    lastSequence: messages.length,
-    lastReadSequence,
-    unreadCount: countUnread(),
-    ...threadOverrides
-  })
-  const routes = {
-    'GET /me/unread-count': () => ({ count: countUnread() }),
-    'GET /threads': () => createPage([describeThread()]),
-    'GET /threads/thread1': describeThread,
-    'GET /threads/thread1/messages': ({ params }) => ({
-      ...createPage(params.after ? messages.slice(Number(params.after)) : messages.toReversed()),
-      lastSequence: messages.length
-    }),
-    'PUT /threads/thread1/read': ({ body }) => {
-      lastReadSequence = body.sequence
-    }
-  }
-  const realtime = createRealtime({
-    'thread:join': () => ({ lastSequence: messages.length }),
-    'message:send': ({ text, idempotencyKey }) => {
-      const overrides = { text, idempotencyKey, senderId: TEST_MEMBER.id }
-      messages.push(createMessage(messages.length + 1, overrides))
-      return { message: messages.at(-1) }
-    }
-  })
-  return { routes, realtime }
-}
-
-async function renderMessaging({ path = 'threads/thread1', messages = [], thread, routes } = {}) {
-  const { routes: threadRoutes, realtime } = createThreadServer(messages, thread)
-  const server = await renderApp({
-    path,
-    user: TEST_MEMBER,
-    routes: { ...threadRoutes, ...routes },
-    services: { realtime }
-  })
-  await act(async () => realtime.connect())
-  await advanceTime(100)
-
-  async function deliverMessage(message) {
-    messages.push(message)
-    await act(async () => realtime.options.handlers.onMessage(message))
-  }
-  return { server, realtime, deliverMessage }
-}
-
-const getInput = () => screen.getByLabelText('Message')
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }))
 const getTextsNewestFirst = () => screen.getAllByText(/^Text \d/).map((text) => text.props.children)
-const getSentPayloads = (realtime) =>
-  realtime.requests.filter(({ event }) => event === 'message:send').map(({ payload }) => payload)
-
-async function sendText(text) {
-  fireEvent.changeText(getInput(), text)
-  await pressButton('Send')
-}
 
 beforeEach(() => jest.setSystemTime(new Date('2027-01-10T12:00:00Z')))
 
@@ -238,125 +144,22 @@ describe('the history', () => {
   })
 })
 
-describe('the composer', () => {
-  it('shows a sent message once and clears the input', async () => {
-    await renderMessaging()
+describe('the subject header', () => {
+  it('shows a price of zero as free', async () => {
+    const subject = { title: 'Old sail', isAvailable: true, priceCents: 0 }
 
-    await sendText('  Hello  ')
+    await renderMessaging({ thread: { subjectType: 'ad', subject } })
 
-    expect(await screen.findAllByLabelText('You: Hello, 10:00')).toHaveLength(1)
-    expect(getInput()).toHaveDisplayValue('')
+    expect(screen.getByText('Free')).toBeOnTheScreen()
   })
 
-  it('is disabled while disconnected, and keeps its text', async () => {
-    const { realtime } = await renderMessaging()
-    fireEvent.changeText(getInput(), 'Hello')
+  it('returns to the post that opened the conversation', async () => {
+    const routes = { 'GET /crew-posts/post1': POST, 'POST /threads': { id: 'thread1' } }
+    await renderMessaging({ path: 'crew-posts/post1', routes })
+    await userEvent.press(screen.getByRole('button', { name: 'Contact' }))
 
-    await act(async () => realtime.disconnect())
+    await userEvent.press(await screen.findByRole('button', { name: /Bow and trimmer/ }))
 
-    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled()
-    expect(getInput()).toHaveProp('readOnly', true)
-    expect(getInput()).toHaveDisplayValue('Hello')
-  })
-
-  it('explains why it is disabled offline', async () => {
-    await renderMessaging()
-
-    await setOnline(false)
-
-    expect(screen.getByText(/write again as soon as/)).toBeOnTheScreen()
-  })
-
-  it('is replaced by a notice for a blocked pair', async () => {
-    await renderMessaging({ thread: { canSend: false } })
-
-    expect(screen.getByText(/can't send messages to this member/)).toBeOnTheScreen()
-    expect(screen.queryByLabelText('Message')).toBeNull()
-  })
-
-  it.each([
-    [1000, false],
-    [1001, true]
-  ])('with %i emoji has a disabled state of %s', async (emojiCount, disabled) => {
-    await renderMessaging()
-
-    fireEvent.changeText(getInput(), '🌊'.repeat(emojiCount))
-
-    expect(screen.getByRole('button', { name: 'Send', disabled })).toBeOnTheScreen()
-  })
-
-  it('re-renders nothing outside itself on a keystroke', async () => {
-    await renderMessaging({ messages: [createMessage(1), createMessage(2)] })
-    // A component that renders gives its children new props objects.
-    const listAllNodes = () => screen.UNSAFE_root.findAll(() => true)
-    const previousProps = new Set(listAllNodes().map((node) => node.props))
-
-    fireEvent.changeText(getInput(), 'H')
-
-    const renderedNodes = listAllNodes().filter((node) => !previousProps.has(node.props))
-    const [inputRoot] = screen.UNSAFE_getAllByProps({ testID: 'composer-input' })
-    const inputNodes = new Set(inputRoot.findAll(() => true))
-    expect(getInput()).toHaveDisplayValue('H')
-    expect(renderedNodes.filter((node) => !inputNodes.has(node))).toHaveLength(0)
-  })
-})
-
-describe('an unacknowledged message', () => {
-  it('is resent with its idempotency key after reconnecting', async () => {
-    const { realtime } = await renderMessaging()
-    const storeMessage = realtime.responders['message:send']
-    realtime.responders['message:send'] = () => {
-      realtime.disconnect()
-      throw new Error('socket has been disconnected')
-    }
-    await sendText('Hello')
-    await screen.findByLabelText('You: Hello, Sending…')
-    realtime.responders['message:send'] = storeMessage
-
-    await act(async () => realtime.connect())
-
-    expect(await screen.findByLabelText('You: Hello, 10:00')).toBeOnTheScreen()
-    const [firstPayload, secondPayload] = getSentPayloads(realtime)
-    expect(secondPayload).toEqual(firstPayload)
-  })
-
-  it('is sent after a restart', async () => {
-    const { realtime } = await renderMessaging()
-    realtime.responders['message:send'] = () => new Promise(() => {})
-    await sendText('Hello')
-    await advanceTime(1000)
-    screen.unmount()
-
-    await renderMessaging()
-
-    expect(await screen.findByLabelText('You: Hello, 10:00')).toBeOnTheScreen()
-  })
-
-  it('can be retried after a timeout', async () => {
-    const { realtime } = await renderMessaging()
-    const storeMessage = realtime.responders['message:send']
-    realtime.responders['message:send'] = () => Promise.reject(new Error('operation has timed out'))
-    await sendText('Hello')
-    realtime.responders['message:send'] = storeMessage
-
-    await pressButton(/Not sent/)
-    await userEvent.press(screen.getByRole('menuitem', { name: /Try again/ }))
-
-    expect(await screen.findByLabelText('You: Hello, 10:00')).toBeOnTheScreen()
-    expect(screen.queryByText(/Not sent/)).toBeNull()
-  })
-
-  it('shows the reason from message:error', async () => {
-    const { realtime } = await renderMessaging()
-    realtime.responders['message:send'] = ({ idempotencyKey }) => {
-      const error = { code: 'rate_limited', idempotencyKey }
-      realtime.options.handlers.onMessageError(error)
-      return { error }
-    }
-    await sendText('Hello')
-
-    await pressButton(/Not sent/)
-
-    expect(screen.getByText(/a lot in a short time/)).toBeOnTheScreen()
+    expect(screen.getAllByText(POST.description, { includeHiddenElements: true })).toHaveLength(1)
   })
 })

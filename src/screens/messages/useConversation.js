@@ -28,7 +28,7 @@ function useThreadJoin(threadId) {
 
 /** Fetches the messages between the cached history and `targetSequence`, until none is missing. */
 function useCatchUp(threadId, targetSequence, isActive) {
-  const { currentData } = api.endpoints.messagePages.useInfiniteQueryState({ threadId })
+  const { currentData } = api.endpoints.listMessagePages.useInfiniteQueryState({ threadId })
   const syncedSequence = currentData?.pages[0].lastSequence
   useListMessagesQuery(
     { threadId, after: syncedSequence, limit: CATCH_UP_PAGE_SIZE },
@@ -69,7 +69,7 @@ export function useConversation(threadId) {
     { threadId },
     { pollingInterval: THREAD_POLLING_INTERVAL_MS }
   )
-  const historyQuery = usePagedQuery(api.endpoints.messagePages, { threadId })
+  const historyQuery = usePagedQuery(api.endpoints.listMessagePages, { threadId })
   const thread = threadQuery.data
 
   const targetSequence = Math.max(useThreadJoin(threadId), thread?.lastSequence ?? 0)

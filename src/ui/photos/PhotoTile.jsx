@@ -40,7 +40,7 @@ export function PhotoTile({ photo, number, upload, isCover, onMakeCover, onRetry
       <Touchable
         aria-label={t('photos.remove', { number })}
         onPress={onRemove}
-        style={tw`absolute right-0 top-0 h-11 w-11 items-end p-1.5`}
+        style={tw`absolute right-0 top-0 h-12 w-12 items-end p-1.5`}
       >
         <View style={tw`rounded-full bg-surface p-1`}>
           <Icon name="close" size={16} color="text" />

@@ -1,54 +1,37 @@
-import { View } from 'react-native'
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+import { useDispatch } from 'react-redux'
 
+import { cacheCrewPost } from '../../../store'
 import { useTheme } from '../../../styles'
-import {
-  EmptyState,
-  FLOATING_BUTTON_CLEARANCE,
-  FloatingButton,
-  OfflineHint,
-  QueryList,
-  QueryView
-} from '../../../ui'
-import { useNewPostAction } from '../useNewPostAction'
+import { ListingList } from '../../listings'
 import { CrewPostCard } from './CrewPostCard'
 import { CrewPostSkeleton } from './CrewPostSkeleton'
 
-export function CrewPostList({ query, posts, isOwnList = false, emptyTitle, emptyMessage }) {
+export function CrewPostList({ query, posts, isOwnList = false, emptyTitle }) {
+  const { t } = useTranslation()
   const { tw } = useTheme()
-  const newPostAction = useNewPostAction()
+  const dispatch = useDispatch()
+  const navigation = useNavigation()
   const topPadding = isOwnList && tw`pt-4`
 
-  const renderList = () => (
-    <QueryList
-      query={query}
-      items={posts}
-      renderItem={({ item }) => <CrewPostCard post={item} isOwnList={isOwnList} />}
-      contentContainerStyle={[topPadding, { paddingBottom: FLOATING_BUTTON_CLEARANCE }]}
-      empty={
-        <EmptyState
-          icon="account-group-outline"
-          title={emptyTitle}
-          message={emptyMessage}
-          action={newPostAction}
-        />
-      }
-    />
-  )
+  function openPost(post) {
+    dispatch(cacheCrewPost(post, query.savedAt))
+    navigation.navigate('CrewPost', { postId: post.id })
+  }
 
   return (
-    <>
-      <View style={tw`flex-1`}>
-        {/* The compact error state keeps its button clear of the floating one on a small phone. */}
-        <QueryView
-          isCompact
-          query={query}
-          skeleton={<CrewPostSkeleton cardCount={4} style={topPadding} />}
-        >
-          {renderList}
-        </QueryView>
-        {posts?.length !== 0 && <FloatingButton {...newPostAction} />}
-      </View>
-      <OfflineHint style={tw`border-t border-divider bg-surface px-4 py-2`} />
-    </>
+    <ListingList
+      query={query}
+      items={posts}
+      postLabel={t('crew.newPost')}
+      editorRouteName="CrewPostEditor"
+      empty={{ icon: 'account-group-outline', title: emptyTitle, message: t('crew.empty.message') }}
+      skeleton={<CrewPostSkeleton cardCount={4} style={topPadding} />}
+      contentStyle={topPadding}
+      renderItem={({ item }) => (
+        <CrewPostCard post={item} isOwnList={isOwnList} onPress={() => openPost(item)} />
+      )}
+    />
   )
 }

@@ -1,10 +1,18 @@
 import { useTranslation } from 'react-i18next'
 
 import { Tag } from '../../../ui'
+import { getCrewPostState } from '../crewPostStates'
 
-const TONE_BY_STATUS = { active: 'primary', closed: 'neutral', hidden: 'notice' }
+const TONE_BY_STATE = {
+  active: 'primary',
+  closed: 'neutral',
+  ended: 'neutral',
+  reported: 'notice',
+  removed: 'error'
+}
 
-export function StatusTag({ status }) {
+export function StatusTag({ post }) {
   const { t } = useTranslation()
-  return <Tag label={t(`crew.statuses.${status}`)} tone={TONE_BY_STATUS[status]} />
+  const state = getCrewPostState(post)
+  return <Tag label={t(`crew.states.${state}`)} tone={TONE_BY_STATE[state]} />
 }

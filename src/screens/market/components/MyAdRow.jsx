@@ -3,8 +3,8 @@ import { View } from 'react-native'
 import { useTheme } from '../../../styles'
 import { Picture, Text, Touchable } from '../../../ui'
 import { useAdFormat } from '../useAdFormat'
+import { AdOwnerBar } from './AdOwnerBar'
 import { AdStateTag } from './AdStateTag'
-import { OwnerActionBar } from './OwnerActionBar'
 
 export function MyAdRow({ ad, onPress }) {
   const { tw } = useTheme()
@@ -30,7 +30,7 @@ export function MyAdRow({ ad, onPress }) {
           </Text>
         </View>
       </Touchable>
-      <OwnerActionBar ad={ad} isCompact />
+      <AdOwnerBar ad={ad} isCompact />
     </View>
   )
 }

@@ -19,7 +19,7 @@ export function ConversationMenu({ peer }) {
 
   async function handleSelect(action) {
     if (action === 'report') reportItem({ targetType: 'user', targetId: peer.id })
-    else if (await blockUser(peer)) navigation.goBack()
+    else if ((await blockUser(peer)) && navigation.isFocused()) navigation.goBack()
   }
 
   return (

@@ -3,28 +3,29 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { useTheme } from '../../../styles'
-import { formatPrice } from '../../../tools/prices'
 import { Icon, Text, Touchable, useFormat } from '../../../ui'
+import { useAdFormat } from '../../market'
 import { SubjectThumbnail } from './SubjectThumbnail'
 
 /** Two lines at most, which leaves room for the messages above an open keyboard. */
 export function SubjectHeader({ thread }) {
   const { t } = useTranslation()
   const { tw } = useTheme()
-  const { formatDateRange, language } = useFormat()
+  const { formatDateRange } = useFormat()
+  const { formatAdPrice } = useAdFormat()
   const navigation = useNavigation()
   const { subject, subjectId, subjectType } = thread
   const isAd = subjectType === 'ad'
   const Container = subject?.isAvailable ? Touchable : View
 
   function handlePress() {
-    if (isAd) navigation.navigate('Ad', { adId: subjectId })
-    else navigation.navigate('CrewPost', { postId: subjectId })
+    if (isAd) navigation.navigate('Ad', { adId: subjectId }, { pop: true })
+    else navigation.navigate('CrewPost', { postId: subjectId }, { pop: true })
   }
 
   function getDetailText() {
     const summary = isAd
-      ? formatPrice(subject.priceCents, language)
+      ? formatAdPrice(subject)
       : formatDateRange(subject.fromDate, subject.toDate)
     if (subject.isSold) return `${summary} · ${t('messages.sold')}`
     return subject.isAvailable

@@ -1,21 +1,17 @@
-import { shallowEqual } from 'react-redux'
-
-import { getOfflineKey, OFFLINE_POLICY, responseSaved } from '../../offlineCache'
+import { createListingCache } from '../createListingCache'
+import { createOrUpdateListing } from '../createOrUpdateListing'
 import { createPagedEndpoint } from '../createPagedEndpoint'
 import { api } from '../generated/endpoints'
 
-/** Shows the ad that a mutation answered without waiting for the refetch. */
-async function showUpdatedAd({ adId }, { dispatch, queryFulfilled }) {
-  const [result] = await Promise.allSettled([queryFulfilled])
-  if (result.status === 'rejected') return
-  dispatch(api.util.updateQueryData('getAd', { adId }, () => result.value.data))
-}
+const { cacheListing, showUpdatedListing } = createListingCache('getAd', 'adId')
+
+export const cacheAd = cacheListing
 
 export const marketApi = api
   .enhanceEndpoints({
     endpoints: {
-      updateAd: { onQueryStarted: showUpdatedAd },
-      renewAd: { onQueryStarted: showUpdatedAd }
+      updateAd: { onQueryStarted: showUpdatedListing },
+      renewAd: { onQueryStarted: showUpdatedListing }
     }
   })
   .injectEndpoints({
@@ -31,12 +27,6 @@ export const marketApi = api
     })
   })
 
-/** Saves an ad that is already at hand, so that its screen opens at once and offline. */
-export function cacheAd(ad, savedAt) {
-  const key = getOfflineKey(api.endpoints.getAd, { adId: ad.id })
-  return responseSaved({ key, data: ad, policy: OFFLINE_POLICY.private, savedAt })
-}
-
 /**
  * Updates the ad `adId`, or creates one. Resolves to the saved ad, and rejects with an RTK Query
  * error. Without `isPublishing`, a new ad is a draft and an existing ad keeps its status.
@@ -44,16 +34,16 @@ export function cacheAd(ad, savedAt) {
 export const saveAd =
   ({ adId, content, isPublishing, idempotencyKey }) =>
   async (dispatch) => {
-    const callEndpoint = (endpoint, args) =>
-      dispatch(endpoint.initiate(args, { track: false })).unwrap()
+    const { createAd, updateAd } = api.endpoints
     const changes = isPublishing ? { ...content, status: 'active' } : content
-    const updateAd = (id) =>
-      callEndpoint(api.endpoints.updateAd, { adId: id, adUpdateInput: changes })
-    if (adId) return updateAd(adId)
-
     const adInput = { status: 'draft', ...changes, idempotencyKey }
-    const ad = await callEndpoint(api.endpoints.createAd, { adInput })
-    // After a lost response, the server answers the ad of the first attempt, without later edits.
-    const isCurrent = Object.keys(changes).every((name) => shallowEqual(ad[name], changes[name]))
-    return isCurrent ? ad : updateAd(ad.id)
+    const ad = await createOrUpdateListing({
+      id: adId,
+      changes,
+      createListing: () => dispatch(createAd.initiate({ adInput }, { track: false })),
+      updateListing: (id) =>
+        dispatch(updateAd.initiate({ adId: id, adUpdateInput: changes }, { track: false }))
+    })
+    dispatch(cacheAd(ad, Date.now()))
+    return ad
   }

@@ -5,11 +5,11 @@ const HISTORY_PAGE_SIZE = 40
 
 export const messagingApi = api.injectEndpoints({
   endpoints: (build) => ({
-    threadPages: createPagedEndpoint(build, {
+    listThreadPages: createPagedEndpoint(build, {
       getRequest: () => ({ url: '/threads' }),
       providesTags: ['threads']
     }),
-    messagePages: createPagedEndpoint(build, {
+    listMessagePages: createPagedEndpoint(build, {
       getRequest: ({ threadId }) => ({
         url: `/threads/${encodeURIComponent(threadId)}/messages`,
         params: { limit: HISTORY_PAGE_SIZE }
@@ -25,7 +25,7 @@ export const messagingApi = api.injectEndpoints({
  * the range adjoins it.
  */
 function mergeIntoHistory(threadId, { messages, after, through }) {
-  return api.util.updateQueryData('messagePages', { threadId }, ({ pages: [firstPage] }) => {
+  return api.util.updateQueryData('listMessagePages', { threadId }, ({ pages: [firstPage] }) => {
     const knownIds = new Set(firstPage.items.map((message) => message.id))
     const newMessages = messages.filter(
       (message) => message.sequence > firstPage.lastSequence && !knownIds.has(message.id)

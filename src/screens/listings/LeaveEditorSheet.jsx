@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
-import { OptionSheet } from '../../../ui'
+import { OptionSheet } from '../../ui'
 
 /** Calls `onSelect` with 'keep' or 'discard'. */
 export function LeaveEditorSheet(sheetProps) {
@@ -9,10 +9,10 @@ export function LeaveEditorSheet(sheetProps) {
     {
       value: 'keep',
       icon: 'history',
-      label: t('market.editor.finishLater'),
-      description: t('market.editor.finishLaterHint')
+      label: t('listings.finishLater'),
+      description: t('listings.finishLaterHint')
     },
     { value: 'discard', icon: 'trash-can-outline', label: t('form.discard'), isDestructive: true }
   ]
-  return <OptionSheet title={t('market.editor.leaveTitle')} options={options} {...sheetProps} />
+  return <OptionSheet title={t('listings.leaveTitle')} options={options} {...sheetProps} />
 }

@@ -1,0 +1,11 @@
+// What ads and crew posts, the two kinds of listing, have in common.
+export { ListingEditor } from './ListingEditor'
+export { ListingForm } from './ListingForm'
+export { ListingList } from './ListingList'
+export { ModerationRows } from './ModerationRows'
+export { OwnerActionBar } from './OwnerActionBar'
+export { RefreshFailureBanner } from './RefreshFailureBanner'
+export { UnfinishedListingRow } from './UnfinishedListingRow'
+export { useInitialDraft } from './useInitialDraft'
+export { useListingEditor } from './useListingEditor'
+export { useOwnerRequests } from './useOwnerRequests'
