@@ -7,6 +7,8 @@ import numpy as np
 
 RUN_TIME = datetime(2025, 6, 1, tzinfo=UTC)
 MISSING_VALUE = 9999
+INDICATOR_SECTION_BYTES = 16
+PRODUCT_SECTION_NUMBER = 4
 
 
 def encode_message(
@@ -69,3 +71,13 @@ def encode_projected_message():
         return eccodes.codes_get_message(message)
     finally:
         eccodes.codes_release(message)
+
+
+def merge_fields(first_message, second_message):
+    """Return one GRIB2 message with the fields of both, which must share their grid."""
+    field_offset = INDICATOR_SECTION_BYTES
+    while second_message[field_offset + 4] < PRODUCT_SECTION_NUMBER:
+        field_offset += int.from_bytes(second_message[field_offset : field_offset + 4])
+    body = first_message[INDICATOR_SECTION_BYTES:].removesuffix(b"7777")
+    body += second_message[field_offset:]
+    return first_message[:8] + (INDICATOR_SECTION_BYTES + len(body)).to_bytes(8) + body

@@ -11,6 +11,7 @@ from tests.ingestion.grib_files import (
     encode_message,
     encode_projected_message,
     encode_wind,
+    merge_fields,
 )
 from tests.ingestion.helpers import build_context, build_port, list_values
 
@@ -58,6 +59,22 @@ def test_noaa_grib1_numbers_are_recognised(parse_content):
     (point,) = parse_content(content).forecasts
 
     assert (point.dir_deg, point.gust_kn, point.wave_height_m) == (0, 29.2, 2)
+
+
+def test_every_field_of_a_message_is_read(parse_content):
+    content = merge_fields(encode_message("10u", 0), encode_message("10v", 10))
+
+    (point,) = parse_content(content).forecasts
+
+    assert (point.speed_kn, point.dir_deg) == (19.4, 180)
+
+
+def test_unread_field_of_refused_file_does_not_reach_next_file(parse_content):
+    fields = [encode_message(name, 10, lats=(38, 38)) for name in ("10u", "10v")]
+    with pytest.raises(RefusedFileError):
+        parse_content(merge_fields(*fields))
+
+    assert parse_content(WEST_WIND).forecasts[0].dir_deg == 270
 
 
 def test_absent_fields_are_missing(parse_content):

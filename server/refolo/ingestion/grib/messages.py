@@ -1,10 +1,12 @@
 """Reads a GRIB file one message at a time and keeps only the values at the spots."""
 
 from collections import defaultdict
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Iterator, Sequence
+from contextlib import contextmanager
 from datetime import UTC, datetime
 from itertools import count
 from pathlib import Path
+from typing import BinaryIO
 
 import eccodes
 import numpy as np
@@ -27,6 +29,18 @@ Steps = dict[datetime, Values]
 Run = dict[Parameter, Steps]
 
 
+@contextmanager
+def open_grib_file(path: Path) -> Iterator[BinaryIO]:
+    """Open `path` so that ecCodes returns each field of a GRIB2 message, not only the first."""
+    eccodes.codes_grib_multi_support_on()
+    with path.open("rb") as stream:
+        try:
+            yield stream
+        finally:
+            # Otherwise the unread fields of a refused file would be returned for the next file.
+            eccodes.codes_grib_multi_support_reset_file(stream)
+
+
 class GribReader:
     def __init__(self, spots: Sequence[Spot], parameters: Collection[Parameter]) -> None:
         self.parameters = parameters
@@ -36,7 +50,7 @@ class GribReader:
         self.run_by_issue_time: dict[datetime, Run] = defaultdict(lambda: defaultdict(dict))
 
     def read_runs(self, path: Path) -> dict[datetime, Run]:
-        with path.open("rb") as stream:
+        with open_grib_file(path) as stream:
             for message_number in count(1):
                 with locate_refusal(f"Message {message_number}"):
                     try:
