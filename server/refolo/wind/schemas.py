@@ -16,6 +16,13 @@ class Knots(fields.Float):
         return None if value is None else round(value, 1)
 
 
+class NumberArray(fields.List[Any]):
+    """An array that the query has already rounded. Serialising each element would be slow."""
+
+    def _serialize(self, value: list[Any] | None, *args: Any, **kwargs: Any) -> list[Any] | None:
+        return value
+
+
 class WindSampleSchema(BaseSchema):
     time = UtcDateTime(required=True)
     speed_kn = Knots(required=True)
@@ -71,9 +78,9 @@ class SpotForecastSchema(BaseSchema):
 class ForecastSeriesSchema(BaseSchema):
     spot_id = fields.String(required=True)
     issued_at = UtcDateTime(required=True)
-    speed_kn = fields.List(Knots(allow_none=True), required=True)
-    gust_kn = fields.List(Knots(allow_none=True), required=True)
-    dir_deg = fields.List(fields.Integer(allow_none=True), required=True)
+    speed_kn = NumberArray(Knots(allow_none=True), required=True)
+    gust_kn = NumberArray(Knots(allow_none=True), required=True)
+    dir_deg = NumberArray(fields.Integer(allow_none=True), required=True)
 
 
 class RegionForecastSchema(BaseSchema):
