@@ -2,7 +2,7 @@
 
 import time
 from collections.abc import Callable
-from itertools import count, cycle
+from itertools import cycle
 
 import click
 import requests
@@ -15,11 +15,11 @@ from dev.server.seed.wind import SIMULATED_SPOT_IDS, get_station_id, get_station
 from dev.server.weather_model import simulate_wind
 from refolo.clock import get_current_time
 from refolo.extensions import db
+from refolo.wind.forecasts import get_current_hour
 from refolo.wind.units import KNOTS_PER_MPH
 
 API_URL = f"http://127.0.0.1:{API_PORT}"
 UPLOAD_INTERVAL_SECONDS = 20
-ROUNDS_PER_SEA_REFRESH = 3600 // UPLOAD_INTERVAL_SECONDS
 REQUEST_TIMEOUT_SECONDS = 10
 
 Uploader = Callable[[str], requests.Response]
@@ -94,8 +94,11 @@ def refresh_sea_data() -> None:
 @with_appcontext
 def run_simulator() -> None:
     """Upload simulated readings, and refresh forecasts and tides hourly, until interrupted."""
-    for round_number in count(1):
+    refreshed_hour = get_current_hour()
+    while True:
         time.sleep(UPLOAD_INTERVAL_SECONDS)
         upload_all_stations()
-        if round_number % ROUNDS_PER_SEA_REFRESH == 0:
+        # The clock decides, since the rounds stop while the computer is suspended.
+        if get_current_hour() != refreshed_hour:
+            refreshed_hour = get_current_hour()
             refresh_sea_data()

@@ -12,25 +12,28 @@ from sqlalchemy import select
 
 from dev.server.sea_model import MODEL_BY_PORT_ID, simulate_current, simulate_tides
 from dev.server.weather_model import simulate_wind
-from refolo.clock import get_current_time
 from refolo.context import get_config
 from refolo.extensions import db
 from refolo.ingestion.models import ImportSource, ImportStatus
 from refolo.ingestion.service import import_file
-from refolo.wind.models import Spot
+from refolo.wind.forecasts import get_current_hour
+from refolo.wind.models import Spot, SpotKind
 
 FORECAST_DURATION = timedelta(days=4)
 TABLE_DURATION = timedelta(days=22)
+WARNING_PORT_IDS = {"messina", "villa-san-giovanni", "reggio-calabria"}
 
 Record = dict[str, Any]
 
 
 def seed_sea() -> None:
     """Import data around the current time. A repeated call replaces the earlier data."""
-    hour = get_current_time().replace(minute=0, second=0, microsecond=0)
+    hour = get_current_hour()
     start = hour - timedelta(days=2)
     spot_ids = db.session.scalars(select(Spot.id)).all()
-    port_ids = [spot_id for spot_id in spot_ids if spot_id in MODEL_BY_PORT_ID]
+    # Staff may have deleted a seeded port, or changed its kind.
+    stored_port_ids = db.session.scalars(select(Spot.id).filter_by(kind=SpotKind.PORT))
+    port_ids = sorted(MODEL_BY_PORT_ID.keys() & set(stored_port_ids))
 
     forecasts = [
         build_forecast_point(spot_id, time)
@@ -41,7 +44,7 @@ def seed_sea() -> None:
     import_document("tides.json", {"tides": build_tides(port_ids, start, hour + TABLE_DURATION)})
     currents = build_currents(port_ids, start, hour + TABLE_DURATION)
     import_document("currents.json", {"currents": currents})
-    import_document("warnings.json", {"warnings": [build_warning(hour)]})
+    import_document("warnings.json", {"warnings": [build_warning(port_ids, hour)]})
 
 
 def import_document(file_name: str, document: Record) -> None:
@@ -93,11 +96,11 @@ def build_currents(port_ids: list[str], start: datetime, end: datetime) -> list[
     return records
 
 
-def build_warning(hour: datetime) -> Record:
+def build_warning(port_ids: list[str], hour: datetime) -> Record:
     return {
         "id": "simulated-strong-wind",
         "area": "Stretto di Messina",
-        "portIds": ["messina", "villa-san-giovanni", "reggio-calabria"],
+        "portIds": sorted(WARNING_PORT_IDS.intersection(port_ids)),
         "level": "yellow",
         "headline": "Strong wind",
         "headlineIt": "Vento forte",
