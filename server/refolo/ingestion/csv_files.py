@@ -15,6 +15,8 @@ from refolo.ingestion.tables.rows import Cell, Row
 
 DELIMITERS = ",;\t|"
 MAX_TITLE_ROW_COUNT = 100
+MERGEABLE_COLUMNS = {Column.SPOT, Column.DATE}
+DAY_HEADER_NAMES = {"day", "giorno"}
 # A note has words in its first cell only, and is not a row that starts with a date or a time.
 NOTE_PATTERN = re.compile(r"(?!.*\d:\d\d\s*$)\D.*", re.DOTALL)
 
@@ -33,7 +35,8 @@ def parse_csv(content: bytes, context: ImportContext) -> ParsedFile:
     rows = list(build_rows(header_texts, lines, context))
     if not rows:
         raise RefusedFileError("The table has a header but no rows.")
-    parsed_file = ParsedFile()
+    column_count = len(list(filter(None, header_texts)))
+    parsed_file = ParsedFile(ignored_column_count=column_count - len(rows[0].cells))
     add_records(parsed_file, context.kind or detect_kind(rows[0]), rows)
     return parsed_file
 
@@ -55,7 +58,7 @@ def find_table(text: str) -> tuple[list[str], Iterator[NumberedLine]]:
     for delimiter in DELIMITERS:
         lines = read_lines(text, delimiter)
         for row_number, texts in islice(lines, MAX_TITLE_ROW_COUNT):
-            headers = [header for header in map(parse_header, texts) if header]
+            headers = list(filter(None, parse_header_row(texts)))
             columns = {header.column for header in headers}
             if columns & {Column.DATE, Column.TIME} and columns & {Column.HEIGHT, Column.SPEED}:
                 check_unique_columns(row_number, headers)
@@ -66,13 +69,24 @@ def find_table(text: str) -> tuple[list[str], Iterator[NumberedLine]]:
     )
 
 
+def parse_header_row(texts: Sequence[str]) -> list[Header | None]:
+    """A "Day" column holds the date, unless another column does: then it holds the weekday."""
+    headers = [parse_header(text) for text in texts]
+    if any(header and header.column is Column.DATE for header in headers):
+        return headers
+    return [
+        Header(text, Column.DATE, None, None) if text.lower() in DAY_HEADER_NAMES else header
+        for text, header in zip(texts, headers, strict=True)
+    ]
+
+
 def check_unique_columns(row_number: int, headers: Sequence[Header]) -> None:
     header_by_column: dict[Column, Header] = {}
     for header in headers:
         if header.column in header_by_column:
             raise RefusedFileError(
                 f"Row {row_number}: {header_by_column[header.column].text!r} and {header.text!r} "
-                f"both name the {header.column}. Remove one column."
+                f"both name the {header.column}. Keep one column, with one row for each time."
             )
         header_by_column[header.column] = header
 
@@ -80,8 +94,8 @@ def check_unique_columns(row_number: int, headers: Sequence[Header]) -> None:
 def build_rows(
     header_texts: list[str], lines: Iterator[NumberedLine], context: ImportContext
 ) -> Iterator[Row]:
-    headers = [parse_header(text) for text in header_texts]
-    previous_date = None
+    headers = parse_header_row(header_texts)
+    previous_cells: dict[Column, Cell] = {}
     for row_count, (row_number, texts) in enumerate(lines, start=1):
         check_record_count(row_count)
         if texts == header_texts or is_note(texts):
@@ -100,10 +114,11 @@ def build_rows(
             for header, text in zip(headers, chain(texts, repeat("")), strict=False)
             if header
         }
-        # Merged cells leave the date on the first row of each day only.
-        if previous_date and Column.TIME in cells and not cells[Column.DATE].text:
-            cells[Column.DATE] = previous_date
-        previous_date = cells.get(Column.DATE)
+        # A merged cell has its value in its first row only.
+        for column in MERGEABLE_COLUMNS & previous_cells.keys():
+            if Column.TIME in cells and not cells[column].text:
+                cells[column] = previous_cells[column]
+        previous_cells = cells
         yield Row(f"Row {row_number}", cells, context)
 
 

@@ -97,13 +97,17 @@ def add_json_records(
                 add_warning(parsed_file, record, context)
         else:
             row = build_row(location, record, context)
-            rows_by_kind[stated_kind or detect_kind(row)].append(row)
+            rows_by_kind[stated_kind or detect_record_kind(row)].append(row)
 
     for kind, rows in rows_by_kind.items():
-        # In the data model, only a temperature tells a ForecastPoint from a WindReading.
-        has_forecast_values = any(FORECAST_COLUMNS & row.cells.keys() for row in rows)
-        is_reading = kind is DataKind.FORECASTS and not stated_kind and not has_forecast_values
-        add_records(parsed_file, DataKind.READINGS if is_reading else kind, rows)
+        add_records(parsed_file, kind, rows)
+
+
+def detect_record_kind(row: Row) -> DataKind:
+    """In the data model, only a temperature distinguishes a ForecastPoint from a WindReading."""
+    kind = detect_kind(row)
+    is_reading = kind is DataKind.FORECASTS and not FORECAST_COLUMNS & row.cells.keys()
+    return DataKind.READINGS if is_reading else kind
 
 
 def add_warning(parsed_file: ParsedFile, record: JsonObject, context: ImportContext) -> None:

@@ -80,5 +80,7 @@ class ParsedFile:
     cap_messages: list[CapMessage] = field(default_factory=list)
     # The spots that a GRIB file has no values for.
     uncovered_spot_count: int = 0
+    # The columns of a CSV table whose header is not recognised.
+    ignored_column_count: int = 0
     # The time at which the warnings were current, even if there are none.
     warnings_issued_at: datetime | None = None

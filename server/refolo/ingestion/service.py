@@ -113,6 +113,7 @@ def store_file(parsed_file: ParsedFile, path: Path, log: ImportLog) -> None:
     counts[DataKind.WARNINGS] += store_warnings(parsed_file.warning_by_id)
     counts[DataKind.READINGS] = store_reading_records(parsed_file.readings)
     counts["spots_outside_grid"] = parsed_file.uncovered_spot_count
+    counts["ignored_columns"] = parsed_file.ignored_column_count
     if parsed_file.tides:
         counts[DataKind.TIDES] = store_tides(parsed_file.tides, log.created_at)
     if parsed_file.currents:

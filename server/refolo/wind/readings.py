@@ -14,6 +14,8 @@ from refolo.wind.models import Spot, WindReading
 
 # An older reading is outdated: it fires no alert and is not shown as the current wind.
 MAX_READING_AGE = timedelta(minutes=60)
+# How far a station's clock may run ahead.
+MAX_CLOCK_SKEW = timedelta(minutes=5)
 
 
 @dataclass(frozen=True)

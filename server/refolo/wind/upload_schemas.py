@@ -8,12 +8,11 @@ from marshmallow import ValidationError, fields, post_load, pre_load, validate
 
 from refolo.api.schemas import BaseSchema, Text, UtcDateTime
 from refolo.clock import get_current_time
-from refolo.wind.readings import Sample
+from refolo.wind.readings import MAX_CLOCK_SKEW, Sample
 from refolo.wind.units import KNOTS_PER_MPH
 
 MAX_SPEED_KN = 150
 MAX_BATCH_SIZE = 1440
-MAX_CLOCK_SKEW_MINUTES = 5
 # A console that has lost its clock restarts from 1970 or 2000.
 EARLIEST_TIME = datetime(2010, 1, 1, tzinfo=UTC)
 MISSING_VALUE_MARKER = -9999
@@ -27,10 +26,9 @@ validate_direction = validate.Range(0, 360)
 def validate_sample_time(time: datetime) -> None:
     if time < EARLIEST_TIME:
         raise ValidationError(f"Is before {EARLIEST_TIME.year}. Set the station's clock.")
-    if time > get_current_time() + timedelta(minutes=MAX_CLOCK_SKEW_MINUTES):
-        raise ValidationError(
-            f"Is more than {MAX_CLOCK_SKEW_MINUTES} minutes in the future. Send UTC."
-        )
+    if time > get_current_time() + MAX_CLOCK_SKEW:
+        minute_count = MAX_CLOCK_SKEW // timedelta(minutes=1)
+        raise ValidationError(f"Is more than {minute_count} minutes in the future. Send UTC.")
 
 
 def convert_mph_to_knots(speed_mph: float | None) -> float | None:

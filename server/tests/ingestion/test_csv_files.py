@@ -34,6 +34,17 @@ EQUIVALENT_TABLES = {
     "utc_header": "Time (UTC),Type,Height (m)\n2027-01-11 03:42,H,0.21\n2027-01-12 21:55,L,-0.03",
     "newest_first_with_repeat": HEADER
     + "2027-01-12,22:55,L,-0.03\n2027-01-11,04:42,H,0.21\n2027-01-11,04:42,H,0.21",
+    "offset_header": (
+        "Time (UTC +2),Type,Height (m)\n2027-01-11 05:42,H,0.21\n2027-01-12 23:55,L,-0.03"
+    ),
+    "day_as_date": (
+        "Giorno;Ora locale;Marea;Altezza in metri\n"
+        "11/01/2027;04:42;Alta;0,21\n"
+        "12/01/2027;22:55;Bassa;-0,03"
+    ),
+    "day_as_weekday": (
+        "Day,Date,Time,Tide (m)\nMon,2027-01-11,04:42,0.21\nTue,2027-01-12,22:55,-0.03"
+    ),
     "no_type": "Date and time (PDT),Metres\n2027-01-11T04:42:00,0.21\n2027-01-12T22:55:00,-0.03",
 }
 
@@ -66,6 +77,18 @@ def test_empty_date_cell_continues_previous_day():
     assert list_tide_times(text) == ["01-11 03:42", "01-11 09:55"]
 
 
+def test_empty_port_cell_continues_previous_port():
+    text = "Port,Time,Type,Height (m)\nharbour,2027-01-11 04:42,H,0.2\n,2027-01-11 10:55,L,0"
+
+    assert [tide.port_id for tide in parse_table(text, port_id=None).tides] == ["harbour"] * 2
+
+
+def test_zone_of_issue_time_does_not_apply_to_time_column():
+    text = "Issued (UTC),Time,Wind (kn),Dir\n2027-01-10 06:00,2027-01-11 10:00,12,90"
+
+    assert parse_table(text).forecasts[0].time == parse_utc("2027-01-11 09:00")
+
+
 def test_fixed_offset_ignores_summer_time():
     assert list_tide_times(HEADER + "2027-07-01,12:00,H,1", time_zone="UTC+1") == ["07-01 11:00"]
 
@@ -74,6 +97,10 @@ def test_date_order_option_resolves_ambiguous_date():
     text = HEADER + "01/02/2027,12:00,H,1"
 
     assert list_tide_times(text, date_order="day-first") == ["02-01 11:00"]
+
+
+def test_ambiguous_date_under_italian_header_is_day_first():
+    assert list_tide_times("Data;Ora;Tipo;Altezza (m)\n01/02/2027;12:00;Alta;1") == ["02-01 11:00"]
 
 
 def test_repeated_hour_is_resolved_by_row_order():
@@ -131,6 +158,52 @@ def test_forecast_values_are_converted_to_stored_units():
     assert parse_table(text).forecasts[0][3:] == (19.4, 20, 0, 15, 1015, 0.61)
 
 
+@pytest.mark.parametrize("encoding", ["utf-8", "cp1252"])
+@pytest.mark.parametrize(
+    "header",
+    [
+        (
+            "Località;Data;Ora;Velocità media del vento (nodi);Raffica max (nodi);"
+            "Direzione del vento;Temperatura dell'aria (°C);Altezza delle onde (m)"
+        ),
+        (
+            "Location;Date;Local time;Wind speed in knots;Wind gusts (kts);"
+            "Wind direction (°);Air temperature (°C);Significant wave height (m)"
+        ),
+        (
+            "spot;date;time;wind_speed_10m (kn);wind_gusts_10m (kn);"
+            "wind_direction_10m (°);temperature_2m (°C);wave_height (m)"
+        ),
+    ],
+)
+def test_descriptive_forecast_headers_are_recognised(header, encoding):
+    content = f"{header}\nOld Harbour;13/01/2027;12:00;18;24;270;14,5;0,6".encode(encoding)
+
+    (point,) = parse_csv(content, build_context(time_zone="UTC")).forecasts
+
+    assert point[3:] == (18, 24, 270, 14.5, None, 0.6)
+
+
+def test_hour_without_minutes_is_a_whole_hour():
+    (point,) = parse_table("Data;Ora;Vento (kn);Dir\n13/01/2027;9;12;N").forecasts
+
+    assert point.time == parse_utc("2027-01-13 08:00")
+
+
+def test_three_hourly_forecast_is_interpolated_to_whole_hours():
+    text = "Time,Wind (kn),Gust (kn),Dir\n2027-01-11 10:00,12,18,350\n2027-01-11 13:00,12,24,20"
+
+    values = [(point.time.hour, *point[3:6]) for point in parse_table(text).forecasts]
+
+    assert values == [(9, 12, 18, 350), (10, 11.6, 20, 0), (11, 11.6, 22, 10), (12, 12, 24, 20)]
+
+
+def test_long_gap_in_forecast_is_not_interpolated():
+    text = "Time,Wind (kn),Dir\n2027-01-11 10:00,12,0\n2027-01-11 17:00,12,0"
+
+    assert len(parse_table(text).forecasts) == 2
+
+
 @pytest.mark.parametrize(
     ("text", "option_values", "expected_message"),
     [
@@ -157,6 +230,11 @@ def test_forecast_values_are_converted_to_stored_units():
             "Row 4.*alternating",
         ),
         ("Time,Current (kn)\n2027-01-11 04:00,-2", {}, "Row 2.*flood-direction option"),
+        (
+            "Time,Current (kn),Dir\n2027-01-11 04:00,2,30\n2027-01-11 10:00,-2,30",
+            {},
+            "Row 3.*both flow to 30°",
+        ),
         ("Time,Speed (kn),Dir\n2027-01-11 04:00,2,30", {}, "Row 2.*kind option"),
         ("Time,Height (m),Level (cm)\n2027-01-11 04:00,1,100", {}, "Row 1.*both name the height"),
         (HEADER, {}, "no rows"),

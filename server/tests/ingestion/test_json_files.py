@@ -53,6 +53,14 @@ def test_temperature_makes_record_a_forecast():
     assert parse_document([READING | {"airTempC": 0}]).forecasts[0].air_temp_c == 0
 
 
+def test_reading_beside_forecast_stays_a_reading():
+    forecast = READING | {"time": "2027-01-10T11:00:00Z", "airTempC": 15}
+
+    parsed_file = parse_document([READING, forecast])
+
+    assert (len(parsed_file.readings), len(parsed_file.forecasts)) == (1, 1)
+
+
 def test_top_level_issue_time_applies_to_every_forecast():
     parsed_file = parse_document({"issuedAt": "2027-01-10T06:00:00Z", "forecasts": [READING]})
 

@@ -1,6 +1,7 @@
 """Builds current points from rows."""
 
 from collections.abc import Sequence
+from typing import NamedTuple
 
 from refolo.ingestion.errors import RefusedFileError, locate_refusal
 from refolo.ingestion.records import CurrentRecord
@@ -18,15 +19,34 @@ SIGN_BY_EVENT_NAME = {
 }
 
 
+class Flow(NamedTuple):
+    is_flood: bool
+    direction: int
+
+
 def build_currents(rows: Sequence[Row]) -> list[CurrentRecord]:
     records = []
     for series in group_into_series(rows, Row.get_port):
+        previous_flow = None
         for time, row in series.row_by_time.items():
             with locate_refusal(row.location):
                 speed_kn = get_signed_speed(row)
                 direction = get_flow_direction(row, speed_kn) if speed_kn else None
+                if direction is not None:
+                    flow = Flow(speed_kn > 0, direction)
+                    check_reversal(previous_flow, flow)
+                    previous_flow = flow
             records.append(CurrentRecord(series.spot_id, time, abs(speed_kn), direction))
     return records
+
+
+def check_reversal(previous_flow: Flow | None, flow: Flow) -> None:
+    """Refuse a table whose direction column gives the flood's axis for the ebb too."""
+    if previous_flow == Flow(not flow.is_flood, flow.direction):
+        raise RefusedFileError(
+            f"the flood and the ebb both flow to {flow.direction}°. Give each row the direction "
+            "that it flows to, or remove the column and set the flood-direction option."
+        )
 
 
 def get_signed_speed(row: Row) -> float:

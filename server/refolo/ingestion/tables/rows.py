@@ -1,5 +1,6 @@
 """A CSV row or a JSON object, with its values addressed by column."""
 
+import re
 from dataclasses import dataclass
 from typing import NamedTuple
 
@@ -11,6 +12,7 @@ from refolo.ingestion.tables.units import Quantity
 from refolo.wind.models import Spot, SpotKind
 
 MISSING_VALUE_TEXTS = {"", "-", "--", "---", "–", "—", "na", "n/a", "nd", "n.d.", "null", "nan"}
+HOUR_PATTERN = re.compile(r"\d{1,2}")
 
 
 class Cell(NamedTuple):
@@ -30,7 +32,10 @@ class Row:
         return None if cell is None or cell.text.lower() in MISSING_VALUE_TEXTS else cell.text
 
     def get_timestamp_text(self) -> str:
-        return " ".join(filter(None, map(self.find_text, (Column.DATE, Column.TIME))))
+        date_text, time_text = self.find_text(Column.DATE), self.find_text(Column.TIME)
+        if date_text and time_text and HOUR_PATTERN.fullmatch(time_text):
+            time_text += ":00"
+        return " ".join(filter(None, [date_text, time_text]))
 
     def find_value(self, column: Column, quantity: Quantity) -> float | None:
         """Return the number in `column`, converted to the stored unit of `quantity`."""

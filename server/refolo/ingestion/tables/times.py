@@ -1,16 +1,19 @@
 """Resolves the times of a table to UTC. The date order and repeated hours depend on all rows."""
 
+import re
 from collections.abc import Sequence
 from datetime import UTC, datetime, timedelta, tzinfo
 from itertools import pairwise
 
 from refolo.ingestion.errors import RefusedFileError, locate_refusal
-from refolo.ingestion.options import DateOrder
+from refolo.ingestion.options import DateOrder, parse_utc_offset
+from refolo.ingestion.tables.headers import Column
 from refolo.ingestion.tables.rows import Row
 from refolo.ingestion.tables.timestamps import parse_timestamp
 
 # Read in the wrong order, consecutive days become consecutive months.
 MAX_GAP_IN_CORRECT_ORDER = timedelta(days=20)
+ITALIAN_DATE_HEADER_PATTERN = re.compile(r"(data|giorno|emissione)\b", re.IGNORECASE)
 
 
 def resolve_times(rows: Sequence[Row]) -> list[datetime]:
@@ -49,7 +52,7 @@ def find_time(row: Row, date_order: DateOrder) -> datetime | None:
 
 
 def parse_times_in_evident_order(rows: Sequence[Row]) -> list[datetime]:
-    """Use the one date order in which the dates are valid, or else consecutive."""
+    """Use the one date order in which the dates are valid, or else consecutive, or Italian."""
     for row in rows:
         valid_orders = [order for order in DateOrder if find_time(row, order)]
         if len(valid_orders) == 1:
@@ -61,10 +64,16 @@ def parse_times_in_evident_order(rows: Sequence[Row]) -> list[datetime]:
     consecutive_readings = [times for times in readings if are_consecutive(times)]
     if len(consecutive_readings) == 1:
         return consecutive_readings[0]
+    if has_italian_date_header(rows[0]):
+        return parse_times(rows, DateOrder.DAY_FIRST)
     raise RefusedFileError(
         f"{rows[0].location}: {rows[0].get_timestamp_text()!r} and the other dates are valid with "
         f"the day or the month first. Set the date-order option ({', '.join(DateOrder)})."
     )
+
+
+def has_italian_date_header(row: Row) -> bool:
+    return any(ITALIAN_DATE_HEADER_PATTERN.match(cell.header.text) for cell in row.cells.values())
 
 
 def are_consecutive(times: Sequence[datetime]) -> bool:
@@ -73,8 +82,10 @@ def are_consecutive(times: Sequence[datetime]) -> bool:
 
 
 def get_time_zone(row: Row) -> tzinfo:
-    if any(cell.header.unit == "UTC" for cell in row.cells.values()):
-        return UTC
+    for column in (Column.TIME, Column.DATE):
+        cell = row.cells.get(column)
+        if cell and (header_zone := parse_utc_offset(cell.header.unit or "")):
+            return header_zone
     if row.context.time_zone is None:
         raise RefusedFileError(
             f"{row.get_timestamp_text()!r} has no UTC offset. Set the zone option, for example "

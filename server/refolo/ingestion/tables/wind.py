@@ -1,17 +1,17 @@
 """Builds forecast points and station readings from rows."""
 
 from collections.abc import Sequence
-from datetime import datetime, timedelta
+from datetime import datetime
 
 from refolo.ingestion.errors import RefusedFileError, locate_refusal
 from refolo.ingestion.records import ForecastRecord, ReadingRecord
 from refolo.ingestion.tables.headers import Column
+from refolo.ingestion.tables.hours import add_missing_hours
 from refolo.ingestion.tables.rows import Row
 from refolo.ingestion.tables.series import group_into_series
 from refolo.ingestion.tables.times import resolve_times
 from refolo.ingestion.tables.units import PRESSURE, TEMPERATURE, WAVE_HEIGHT, WIND_SPEED
-
-MAX_CLOCK_SKEW = timedelta(minutes=5)
+from refolo.wind.readings import MAX_CLOCK_SKEW
 
 
 def build_forecasts(rows: Sequence[Row]) -> list[ForecastRecord]:
@@ -19,6 +19,7 @@ def build_forecasts(rows: Sequence[Row]) -> list[ForecastRecord]:
     issue_time_by_text = {text: parse_issue_time(row) for text, row in row_by_issue_text.items()}
     records = []
     for series in group_into_series(rows, Row.get_spot):
+        spot_records = []
         for time, row in series.row_by_time.items():
             with locate_refusal(row.location):
                 speed_kn = row.get_value(Column.SPEED, WIND_SPEED)
@@ -36,7 +37,8 @@ def build_forecasts(rows: Sequence[Row]) -> list[ForecastRecord]:
                     pressure_hpa=row.find_value(Column.PRESSURE, PRESSURE),
                     wave_height_m=row.find_value(Column.WAVE_HEIGHT, WAVE_HEIGHT),
                 )
-            records.append(record)
+            spot_records.append(record)
+        records += add_missing_hours(spot_records)
     return records
 
 
