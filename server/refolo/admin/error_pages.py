@@ -12,9 +12,11 @@ from werkzeug.exceptions import HTTPException, RequestEntityTooLarge
 
 from refolo.admin.formatting import format_megabytes
 from refolo.errors import ServiceError
+from refolo.media.errors import to_storage_full_error
 
 logger = logging.getLogger(__name__)
 
+DISK_FULL_MESSAGE = "The server’s disk is full. Tell the person who runs the server."
 TEXT_BY_STATUS = {
     400: ("That didn’t work", "The request wasn’t understood. Go back and try again."),
     401: ("You’re signed out", "Sign in again in a new tab, then come back here and try again."),
@@ -23,6 +25,7 @@ TEXT_BY_STATUS = {
     429: ("Too many attempts", "Wait a few minutes, then try again."),
     500: ("Something went wrong", "The server couldn’t finish the request. Try again."),
     503: ("Refolo is unavailable", "The server can’t do this right now. Try again in a minute."),
+    507: ("Nothing was saved", DISK_FULL_MESSAGE),
 }
 
 
@@ -59,6 +62,10 @@ def handle_database_outage(error: Exception) -> ResponseReturnValue:
     return render_status_page(HTTPStatus.SERVICE_UNAVAILABLE)
 
 
+def handle_full_disk(error: OSError) -> ResponseReturnValue:
+    return handle_service_error(to_storage_full_error(error))
+
+
 def register_error_pages(blueprint: Blueprint) -> None:
     # Flask logs an unhandled exception and passes it here as InternalServerError.
     blueprint.register_error_handler(HTTPException, handle_http_exception)
@@ -67,3 +74,4 @@ def register_error_pages(blueprint: Blueprint) -> None:
     blueprint.register_error_handler(ServiceError, handle_service_error)
     blueprint.register_error_handler(OperationalError, handle_database_outage)
     blueprint.register_error_handler(PoolTimeoutError, handle_database_outage)
+    blueprint.register_error_handler(OSError, handle_full_disk)

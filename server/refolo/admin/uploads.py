@@ -6,6 +6,7 @@ from typing import Any
 
 from wtforms import Field
 
+from refolo.admin.error_pages import DISK_FULL_MESSAGE
 from refolo.admin.fields import UploadField
 from refolo.admin.formatting import MEGABYTE
 from refolo.errors import ServiceError
@@ -25,7 +26,7 @@ MESSAGE_BY_ERROR_CODE = {
     "image_too_large": "That image has too many pixels. Export it at a smaller size.",
     "invalid_video": "Phones can’t play that file. Export the video as MP4 with H.264.",
     "invalid_pdf": "That isn’t a readable PDF, or it needs a password.",
-    "storage_full": "The server’s disk is full. Tell the person who runs the server.",
+    "storage_full": DISK_FULL_MESSAGE,
 }
 
 

@@ -47,8 +47,10 @@ def encode_image(stream: IO[bytes]) -> EncodedImage:
     # gevent would log an exception that leaves the thread, so a refusal is returned instead.
     encode_or_refuse = wrap_errors((InvalidInputError,), encode_renditions)
     with ENCODING_SEMAPHORE:
+        # Copied first: `decode_image` would report an I/O error of `stream` as a malformed image.
+        content = BytesIO(stream.read())
         result: EncodedImage | InvalidInputError = get_hub().threadpool.apply(
-            encode_or_refuse, (stream,)
+            encode_or_refuse, (content,)
         )
     if isinstance(result, InvalidInputError):
         raise result

@@ -4,12 +4,15 @@ from functools import wraps
 from typing import Any, cast
 
 from flask import Blueprint, Response, request, send_file
+from flask.typing import ResponseReturnValue
 
 from refolo.accounts.authentication import get_current_user, get_current_user_id, require_member
 from refolo.api.blueprint import ApiBlueprint, View
+from refolo.api.error_handlers import handle_service_error
 from refolo.errors import NotFoundError
 from refolo.extensions import db, limiter
 from refolo.media import service, storage
+from refolo.media.errors import to_storage_full_error
 from refolo.media.schemas import PhotoSchema, PhotoUploadSchema
 
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
@@ -24,6 +27,12 @@ BLUEPRINTS = [blueprint, file_blueprint]
 @blueprint.before_request
 def raise_request_size_limit() -> None:
     request.max_content_length = service.MAX_UPLOAD_BYTES + MULTIPART_OVERHEAD_BYTES
+
+
+@blueprint.errorhandler(OSError)
+def handle_full_disk(error: OSError) -> ResponseReturnValue:
+    """Werkzeug buffers a large upload in TMPDIR, which can fill up before `storage` runs."""
+    return handle_service_error(to_storage_full_error(error))
 
 
 def release_database_connection(view: View) -> View:

@@ -1,7 +1,5 @@
 """Files in the media directory. Writes and deletions follow the database transaction."""
 
-import errno
-import logging
 import os
 import shutil
 from pathlib import Path
@@ -12,13 +10,10 @@ from sqlalchemy.orm import Session, SessionTransaction
 
 from refolo.context import get_config
 from refolo.extensions import db
-from refolo.media.errors import StorageFullError
-
-logger = logging.getLogger(__name__)
+from refolo.media.errors import to_storage_full_error
 
 DELETE_ON_COMMIT_KEY = "refolo.media.delete_on_commit"
 DELETE_ON_ROLLBACK_KEY = "refolo.media.delete_on_rollback"
-DISK_FULL_ERROR_NUMBERS = (errno.ENOSPC, errno.EDQUOT)
 
 
 def get_file_path(file_name: str) -> Path:
@@ -38,10 +33,7 @@ def write_file(file_name: str, stream: IO[bytes]) -> int:
             os.fsync(output.fileno())
         partial_path.replace(path)
     except OSError as error:
-        if error.errno not in DISK_FULL_ERROR_NUMBERS:
-            raise
-        logger.error("MEDIA_DIRECTORY has no free space")
-        raise StorageFullError("storage_full", "The media storage has no free space.") from error
+        raise to_storage_full_error(error) from error
     finally:
         partial_path.unlink(missing_ok=True)
 

@@ -16,7 +16,7 @@ from tests.admin.factories import (
 )
 from tests.admin.staff_client import get_text
 from tests.magazine.factories import ArticleFactory
-from tests.media.factories import create_photo
+from tests.media.factories import create_photo, fail_upload_buffering
 
 FIELDS = {
     "title": "Winter series",
@@ -223,3 +223,18 @@ def test_deletion_removes_the_article_and_its_cover(staff_client):
     staff_client.post(f"/admin/articles/delete/?id={article.id}")
 
     assert (list_rows(Article), list_rows(MediaFile)) == ([], [])
+
+
+def test_full_temporary_directory_is_explained(staff_client):
+    with fail_upload_buffering():
+        response = create_article(staff_client, cover_file=(BytesIO(bytes(1_000_000)), "cover.jpg"))
+
+    assert response.status_code == 507
+    assert "The server’s disk is full." in get_text(response)
+
+
+def test_small_cover_needs_no_temporary_file(staff_client):
+    with fail_upload_buffering():
+        create_article(staff_client, cover_file=create_image_upload())
+
+    assert list_rows(Article)[0].cover is not None

@@ -1,4 +1,8 @@
+import errno
+import os
 from io import BytesIO
+from tempfile import SpooledTemporaryFile
+from unittest.mock import patch
 
 from PIL import Image
 
@@ -17,3 +21,9 @@ def create_photo(user=None):
     photo = store_image(BytesIO(create_image_bytes((80, 60))), user)
     db.session.commit()
     return photo
+
+
+def fail_upload_buffering(error_number=errno.ENOSPC):
+    """Return a patch under which moving an upload from memory to TMPDIR raises OSError."""
+    error = OSError(error_number, os.strerror(error_number))
+    return patch.object(SpooledTemporaryFile, "rollover", side_effect=error)

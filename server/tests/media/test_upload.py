@@ -18,7 +18,7 @@ from refolo.media.service import (
     get_small_image_url,
     store_image,
 )
-from tests.media.factories import create_image_bytes, create_photo
+from tests.media.factories import create_image_bytes, create_photo, fail_upload_buffering
 from tests.support.client import run_concurrently
 
 
@@ -206,3 +206,13 @@ def test_full_disk_leaves_no_file_or_row(config, upload_photo):
 
     assert list(config.media_directory.rglob("*.*")) == []
     assert db.session.scalar(select(func.count(MediaFile.id))) == 0
+
+
+@pytest.mark.parametrize(
+    ("error_number", "expected_status"), [(errno.ENOSPC, 507), (errno.EIO, 500)]
+)
+def test_only_a_full_temporary_directory_answers_507(upload_photo, error_number, expected_status):
+    with fail_upload_buffering(error_number):
+        response = upload_photo(bytes(1_000_000))
+
+    assert response.status_code == expected_status
