@@ -119,7 +119,10 @@ def reopen_post(user: User, post_id: str) -> CrewPost:
 
 
 def delete_post(user: User, post_id: str) -> None:
-    lock_own_post(user, post_id).owner_status = CrewPostStatus.DELETED
+    post = lock_own_post(user, post_id)
+    post.owner_status = CrewPostStatus.DELETED
+    # A draft on the phone may still hold the key; sending it again must create a new post.
+    post.idempotency_key = None
 
 
 def close_ended_posts() -> None:

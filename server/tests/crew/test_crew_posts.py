@@ -252,3 +252,13 @@ def test_job_closes_only_ended_posts(member):
 
     db.session.expire_all()
     assert (ended_post.owner_status, last_day_post.owner_status) == ("closed", "active")
+
+
+def test_key_of_a_deleted_post_creates_a_new_post(client, member_headers):
+    body = build_input(idempotencyKey="key-1")
+    post_id = client.post("/crew-posts", json=body, headers=member_headers).json["id"]
+    client.delete(f"/crew-posts/{post_id}", headers=member_headers)
+
+    client.post("/crew-posts", json=body, headers=member_headers)
+
+    assert len(list_post_ids(client)) == 1
