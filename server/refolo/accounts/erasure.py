@@ -41,8 +41,10 @@ def erase_user(user: User) -> None:
         db.session.execute(delete(column.table).where(column == user.id))
     for upload in db.session.scalars(select(MediaFile).where(MediaFile.user_id == user.id)).all():
         delete_media(upload)
-    user.home_spot_id = None
+    # A request that overlapped the deletion may have written these two again.
+    user.display_name = None
     user.push_token = None
+    user.home_spot_id = None
     user.terms_accepted_at = None
     user.erased_at = get_current_time()
 

@@ -3,6 +3,7 @@ from sqlalchemy import Text, cast, func, select
 
 from refolo.accounts import tasks
 from refolo.accounts.models import User
+from refolo.accounts.service import update_profile
 from refolo.database import Base
 from refolo.extensions import db
 from refolo.magazine.models import Favourite, FavouriteType
@@ -114,6 +115,16 @@ def test_erasure_leaves_no_personal_value(client, member, member_data, value):
     delete_and_erase(client, member)
 
     assert find_columns_containing(value) == set()
+
+
+def test_erasure_clears_a_name_that_a_concurrent_request_wrote(client, member, member_headers):
+    client.delete("/me", headers=member_headers)
+    update_profile(member, display_name="Late Name")
+    db.session.commit()
+
+    tasks.erase_deleted_users()
+
+    assert find_columns_containing("Late Name") == set()
 
 
 def test_erasure_deletes_only_own_files(client, config, member, member_data):
