@@ -18,10 +18,9 @@ from refolo.jobs import INTERVAL_BY_JOB_NAME
 from refolo.sea.models import CurrentInfo, PortSeriesModel, TideEvent
 from refolo.system.models import JobRun
 from refolo.wind.models import ForecastPoint, Spot, SpotKind, Station
-from refolo.wind.readings import build_latest_readings_query
+from refolo.wind.readings import MAX_READING_AGE, build_latest_readings_query
 
-# The ages at which the app labels a reading and a forecast as outdated.
-MAX_READING_AGE = timedelta(minutes=60)
+# The age at which the app labels a forecast as outdated.
 MAX_FORECAST_AGE = timedelta(hours=6)
 MIN_TABLE_COVERAGE = timedelta(days=14)
 REFUSED_IMPORT_WINDOW = timedelta(days=7)

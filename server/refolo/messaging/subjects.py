@@ -15,7 +15,7 @@ from refolo.extensions import db
 from refolo.market.models import Ad, AdPhoto, AdStatus
 from refolo.media.service import get_thumbnail_url
 from refolo.messaging.models import SubjectType, Thread
-from refolo.moderation.visibility import build_author_filter, build_visibility_filter
+from refolo.moderation.visibility import build_moderation_filter, build_visibility_filter
 
 SubjectKey = tuple[SubjectType, str]
 
@@ -53,8 +53,7 @@ def summarize_ads(viewer: User, ad_ids: list[str]) -> dict[SubjectKey, SubjectSu
         .where(
             Ad.id.in_(ad_ids),
             Ad.owner_status.in_([AdStatus.ACTIVE, AdStatus.SOLD]),
-            Ad.moderation_reason.is_(None),
-            build_author_filter(Ad.user_id, viewer),
+            build_moderation_filter(Ad, viewer),
         )
     )
     return {
@@ -74,8 +73,7 @@ def summarize_crew_posts(viewer: User, post_ids: list[str]) -> dict[SubjectKey, 
         select(CrewPost, CrewPost.build_lifecycle_filter()).where(
             CrewPost.id.in_(post_ids),
             CrewPost.owner_status != CrewPostStatus.DELETED,
-            CrewPost.moderation_reason.is_(None),
-            build_author_filter(CrewPost.user_id, viewer),
+            build_moderation_filter(CrewPost, viewer),
         )
     )
     return {

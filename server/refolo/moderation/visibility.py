@@ -27,8 +27,14 @@ def build_visibility_filter(
     model: type[ModeratedModel], viewer: User | None
 ) -> ColumnElement[bool]:
     """Match the rows of `model` that `viewer` may see. None is a visitor."""
+    return and_(model.build_lifecycle_filter(), build_moderation_filter(model, viewer))
+
+
+def build_moderation_filter(
+    model: type[ModeratedModel], viewer: User | None
+) -> ColumnElement[bool]:
+    """Match the rows that no moderation, block or account status hides from `viewer`."""
     conditions = [
-        model.build_lifecycle_filter(),
         model.moderation_reason.is_(None),
         build_author_filter(model.user_id, viewer, include_deleted=model.outlives_author),
     ]

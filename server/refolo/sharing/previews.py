@@ -2,7 +2,6 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import timedelta
 from decimal import Decimal
 
 from babel.dates import format_date, format_interval
@@ -19,10 +18,10 @@ from refolo.market.queries import get_ad
 from refolo.media.models import MediaFile
 from refolo.sharing.labels import LABELS_BY_LANGUAGE
 from refolo.wind.models import Spot
+from refolo.wind.readings import MAX_READING_AGE
 from refolo.wind.service import find_latest_reading, get_spot
 
 LOCALE_BY_LANGUAGE = {"en": "en_GB", "it": "it_IT"}
-MAX_READING_AGE = timedelta(minutes=60)
 
 
 @dataclass(frozen=True)
