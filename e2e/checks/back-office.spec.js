@@ -114,6 +114,25 @@ test('a save after the session ended succeeds once signed in again', async ({ pa
   await expect(page.getByText('“Left open overnight” was saved.')).toBeVisible()
 })
 
+test('a save over another editor’s changes needs a second click', async ({ page, context }) => {
+  await startArticle(page, 'Opened twice')
+  await save(page)
+  await page.getByRole('link', { name: 'Opened twice' }).click()
+  await getTitleField(page).fill('Saved second')
+  const otherPage = await context.newPage()
+  await otherPage.goto(page.url())
+  await getTitleField(otherPage).fill('Saved first')
+  await save(otherPage)
+  await expect(otherPage.getByText('“Saved first” was saved.')).toBeVisible()
+
+  await save(page)
+  await expect(page.getByRole('alert')).toContainText('Someone else saved this article')
+  await expect(page.getByRole('link', { name: 'Open the saved version' })).toBeVisible()
+  await save(page)
+
+  await expect(page.getByText('“Saved second” was saved.')).toBeVisible()
+})
+
 test('leaving a form with unsaved changes asks first', async ({ page }) => {
   await startArticle(page, 'Half written')
   const dialogTypes = []
