@@ -9,6 +9,7 @@ from refolo.accounts.tokens import revoke_token, revoke_user_tokens
 from refolo.clock import get_current_time
 from refolo.errors import ConflictError, InvalidInputError
 from refolo.extensions import db
+from refolo.messaging.service import delete_user_threads
 from refolo.messaging.sockets import disconnect_user_sockets
 from refolo.wind.models import Spot
 
@@ -58,6 +59,9 @@ def reinstate_user(user: User) -> None:
 
 def delete_user(user: User) -> None:
     """Hide the content of `user` and free their address. `erasure` removes the rest later."""
+    if user.status == UserStatus.SUSPENDED:
+        # Peers see a deleted member's messages, so the new status would undo the suspension.
+        delete_user_threads(user)
     user.status = UserStatus.DELETED
     user.email = None
     user.display_name = None

@@ -130,6 +130,12 @@ def delete_empty_threads() -> None:
     )
 
 
+def delete_user_threads(user: User) -> None:
+    db.session.execute(
+        delete(Thread).where((Thread.owner_id == user.id) | (Thread.initiator_id == user.id))
+    )
+
+
 def anonymize_messages(user: User) -> None:
     """Detach the messages of the deleted `user` from that account. Peers keep their text.
 

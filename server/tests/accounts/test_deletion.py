@@ -3,7 +3,7 @@ from sqlalchemy import Text, cast, func, select
 
 from refolo.accounts import tasks
 from refolo.accounts.models import User
-from refolo.accounts.service import update_profile
+from refolo.accounts.service import delete_user, suspend_user, update_profile
 from refolo.database import Base
 from refolo.extensions import db
 from refolo.magazine.models import Favourite, FavouriteType
@@ -144,6 +144,17 @@ def test_peer_keeps_messages(client, member, member_data):
         None,
         None,
     ]
+
+
+def test_deletion_does_not_restore_the_threads_of_a_suspended_member(client, member):
+    peer = UserFactory()
+    create_message(create_thread_between(member, peer), member)
+    suspend_user(member)
+
+    delete_user(member)
+    db.session.commit()
+
+    assert client.get("/threads", headers=create_auth_headers(peer)).json["items"] == []
 
 
 def test_job_ignores_active_users(member, member_data):
