@@ -1,5 +1,8 @@
-import { callApi, createMember, expect, installSession, test } from '../support'
+import { randomUUID } from 'node:crypto'
+
+import { callApi, createMember, expect, installSession, SIGN_IN_CODE, test } from '../support'
 import { createCrewPost } from '../support/crew'
+import { createAd } from '../support/market'
 
 async function sendMessage(page, text) {
   await page.getByLabel('Message', { exact: true }).fill(text)
@@ -44,6 +47,25 @@ test('two members chat about a crew post', async ({ page, browser }) => {
     .poll(() => callApi('GET', '/me/unread-count', { session: skipper }))
     .toEqual({ count: 0 })
   await skipperPage.close()
+})
+
+test('a visitor taps Contact, registers and sends a first message', async ({ page }) => {
+  const seller = await createMember('Seller')
+  const ad = await createAd(seller)
+  await page.goto(`/ads/${ad.id}`)
+
+  await page.getByRole('button', { name: 'Contact' }).click()
+  await page.getByLabel('E-mail address').fill(`${randomUUID()}@refolo.test`)
+  await page.getByRole('button', { name: 'Send code' }).click()
+  await page.getByLabel('6-digit code').fill(SIGN_IN_CODE)
+  await page.getByLabel('Display name').fill('New Buyer')
+  await page.getByRole('checkbox').click()
+  await page.getByRole('button', { name: 'Join Refolo' }).click()
+  await sendMessage(page, 'Is it still for sale?')
+
+  await expect
+    .poll(async () => (await callApi('GET', '/threads', { session: seller })).items)
+    .toMatchObject([{ subjectId: ad.id, lastMessage: { text: 'Is it still for sale?' } }])
 })
 
 test('reconnecting fetches what was missed', async ({ page, context }) => {

@@ -98,6 +98,7 @@ test('editor', async ({ page }) => {
   await getButton(page, 'common.close').click()
   await saveScreenshot(page, 'ad-editor-leave')
   await page.goto('/my-ads')
+  await page.getByText('Wetsuit 4/3').waitFor()
   await saveScreenshot(page, 'my-ads-unfinished')
   await page.getByText(translate('listings.unfinished')).click()
   await saveScreenshot(page, 'ad-editor-restored')

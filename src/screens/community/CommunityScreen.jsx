@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next'
 
 import { useTheme } from '../../styles'
 import { HeaderButton, Screen, SegmentedControl } from '../../ui'
-import { CrewPane } from '../crew'
-import { MarketPane } from '../market'
+import { CrewPane, useCrewFeed } from '../crew'
+import { MarketPane, useMarketFeed } from '../market'
 import { useUnreadCount } from '../messages'
 
 /** The route parameter `section` selects 'market', the default, or 'crew'. */
@@ -14,7 +14,16 @@ export function CommunityScreen({ route }) {
   const navigation = useNavigation()
   const unreadCount = useUnreadCount()
   const isCrew = route.params?.section === 'crew'
-  const messagesLabel = t('community.messages')
+  const marketFeed = useMarketFeed({ skip: isCrew })
+  const crewFeed = useCrewFeed({ skip: !isCrew })
+  const { query } = isCrew ? crewFeed : marketFeed
+  const messagesLabel = t('messages.title')
+
+  function handleSectionChange(section) {
+    // The search field is unmounted with the market, and returns empty.
+    if (section === 'crew') marketFeed.setSearchText('')
+    navigation.setParams({ section })
+  }
 
   const messagesButton = (
     <HeaderButton
@@ -28,17 +37,17 @@ export function CommunityScreen({ route }) {
   )
 
   return (
-    <Screen title={t('tabs.Community')} actions={messagesButton}>
+    <Screen title={t('tabs.Community')} query={query} actions={messagesButton}>
       <SegmentedControl
         options={[
           { value: 'market', label: t('community.market') },
           { value: 'crew', label: t('community.crew') }
         ]}
         value={isCrew ? 'crew' : 'market'}
-        onChange={(section) => navigation.setParams({ section })}
+        onChange={handleSectionChange}
         style={tw`mx-4 mb-1 mt-3`}
       />
-      {isCrew ? <CrewPane /> : <MarketPane />}
+      {isCrew ? <CrewPane feed={crewFeed} /> : <MarketPane feed={marketFeed} />}
     </Screen>
   )
 }

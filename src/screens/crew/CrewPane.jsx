@@ -1,20 +1,18 @@
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { api, INPUT_LIMITS, usePagedQuery } from '../../store'
+import { INPUT_LIMITS } from '../../store'
 import { useTheme } from '../../styles'
 import { ChipGroup } from '../../ui'
-import { RefreshFailureBanner } from '../listings'
 import { CrewPostList } from './components/CrewPostList'
 import { useRegionDate } from './useRegionDate'
 
-export function CrewPane() {
+/** `feed` is the result of `useCrewFeed`. */
+export function CrewPane({ feed }) {
   const { t } = useTranslation()
   const { tw } = useTheme()
   const today = useRegionDate()
-  const [type, setType] = useState(undefined)
-  const query = usePagedQuery(api.endpoints.listCrewPostPages, { type })
+  const { query, type, setType } = feed
 
   const options = [
     { value: undefined, label: t('common.all') },
@@ -27,7 +25,6 @@ export function CrewPane() {
   return (
     <View style={tw`flex-1`}>
       <ChipGroup label={t('crew.fields.type')} options={options} value={type} onChange={setType} />
-      <RefreshFailureBanner query={query} />
       <CrewPostList
         key={type}
         query={query}

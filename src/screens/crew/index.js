@@ -4,6 +4,7 @@ import { CrewPostScreen } from './CrewPostScreen'
 import { MyCrewPostsScreen } from './MyCrewPostsScreen'
 
 export { CrewPane } from './CrewPane'
+export { useCrewFeed } from './useCrewFeed'
 export { useMyCrewPostCount } from './useMyCrewPostCount'
 
 export const crewRoutes = {

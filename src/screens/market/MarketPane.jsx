@@ -1,25 +1,18 @@
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { api, INPUT_LIMITS, OFFLINE_POLICY, usePagedQuery } from '../../store'
+import { INPUT_LIMITS } from '../../store'
 import { useTheme } from '../../styles'
 import { ChipGroup, SearchField } from '../../ui'
-import { RefreshFailureBanner } from '../listings'
 import { AdCard } from './components/AdCard'
 import { AdGridSkeleton } from './components/AdGridSkeleton'
 import { AdList } from './components/AdList'
 
-export function MarketPane() {
+/** `feed` is the result of `useMarketFeed`. */
+export function MarketPane({ feed }) {
   const { t } = useTranslation()
   const { tw } = useTheme()
-  const [searchText, setSearchText] = useState('')
-  const [category, setCategory] = useState(undefined)
-  const query = usePagedQuery(
-    api.endpoints.listAdPages,
-    { q: searchText || undefined, category },
-    { offline: searchText ? OFFLINE_POLICY.none : OFFLINE_POLICY.private }
-  )
+  const { query, searchText, setSearchText, category, setCategory } = feed
 
   const categoryOptions = [
     { value: undefined, label: t('common.all') },
@@ -59,7 +52,6 @@ export function MarketPane() {
         value={category}
         onChange={setCategory}
       />
-      <RefreshFailureBanner query={query} />
       <AdList
         // Another filter starts at the top of its list.
         key={`${category}:${searchText}`}

@@ -67,6 +67,25 @@ it('keeps showing ads with their age when a refresh fails', async () => {
   expect(getButton(/Freeride kite/)).toBeOnTheScreen()
 })
 
+it('gives the age of the ads while offline', async () => {
+  await renderMarket([createAd()])
+
+  await setOnline(false)
+
+  expect(screen.getByText(/^You're offline. Showing what was saved/)).toBeOnTheScreen()
+})
+
+it('clears the search after a visit to the crew board', async () => {
+  await renderMarket([])
+  await userEvent.type(screen.getByLabelText('Search gear'), 'boom')
+  await advanceTime(400)
+
+  await userEvent.press(screen.getByRole('tab', { name: 'Crew' }))
+  await userEvent.press(screen.getByRole('tab', { name: 'Market' }))
+
+  expect(screen.getByText('No ads yet — post the first one')).toBeOnTheScreen()
+})
+
 it('asks a visitor to sign in before posting', async () => {
   await renderMarket([createAd()])
 

@@ -5,6 +5,7 @@ import { MyAdsScreen } from './MyAdsScreen'
 
 export { MarketPane } from './MarketPane'
 export { useAdFormat } from './useAdFormat'
+export { useMarketFeed } from './useMarketFeed'
 export { useMyAdCount } from './useMyAdCount'
 
 export const marketRoutes = {
