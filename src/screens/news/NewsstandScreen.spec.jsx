@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { fireEvent, screen } from '@testing-library/react-native'
 
-import { advanceTime, createPage, renderApp } from '../../../dev/testing'
+import { advanceTime, createPage, renderApp, setOnline } from '../../../dev/testing'
 import {
   createEdition,
   createMemoryFiles,
@@ -64,6 +64,16 @@ it('opens the edition when a failed download is retried', async () => {
   await openReader()
 
   await pressButton('Try again')
+
+  expect(await screen.findByText('Page 1 of 12')).toBeOnTheScreen()
+})
+
+it('restarts a failed download when the connection returns', async () => {
+  files.transfer.mockRejectedValueOnce(new Error('Connection reset'))
+  await openReader()
+  await setOnline(false)
+
+  await setOnline(true)
 
   expect(await screen.findByText('Page 1 of 12')).toBeOnTheScreen()
 })

@@ -1,16 +1,19 @@
 import { useEffect, useEffectEvent, useState } from 'react'
-import { useDispatch } from 'react-redux'
+import { useDispatch, useSelector } from 'react-redux'
 
-import { editionFileLost, openEdition } from '../../../store'
+import { editionFileLost, openEdition, selectIsOnline } from '../../../store'
 
 const INITIAL_STATE = { uri: null, receivedByteCount: 0, failure: null }
 
 /**
  * Opens `edition` from the cache or downloads it; unmounting cancels the download.
+ * A failed download restarts when the connection returns.
  * `failure` is null, 'download' or 'unreadable'.
  */
 export function useEditionFile(edition) {
   const dispatch = useDispatch()
+  const isOnline = useSelector(selectIsOnline)
+  const [wasOnline, setWasOnline] = useState(isOnline)
   const [state, setState] = useState(INITIAL_STATE)
   const [attemptIndex, setAttemptIndex] = useState(0)
 
@@ -34,6 +37,11 @@ export function useEditionFile(edition) {
   function retry() {
     setState(INITIAL_STATE)
     setAttemptIndex(attemptIndex + 1)
+  }
+
+  if (isOnline !== wasOnline) {
+    setWasOnline(isOnline)
+    if (isOnline && state.failure === 'download') retry()
   }
 
   function discardUnreadableFile() {
