@@ -15,7 +15,7 @@ import {
   createSpotForecast,
   NOW
 } from '../../../dev/testing/windFixtures'
-import { WIND_BAND_COLORS } from '../../styles'
+import { THEMES, WIND_BAND_COLORS } from '../../styles'
 
 async function renderSpot({ spot = createBeach(), forecast, history = [], ...options } = {}) {
   const server = await renderApp({
@@ -117,6 +117,13 @@ describe('forecast', () => {
     await renderSpot({ forecast: createSpotForecast({ ageHours }) })
 
     expect(screen.getByText(expectedLabel)).toBeOnTheScreen()
+  })
+
+  it('shades the night darker than the day in dark mode', async () => {
+    await renderSpot({ preferences: { appearance: 'dark' } })
+
+    const [shading] = screen.UNSAFE_getAllByProps({ testID: 'night-shading' })
+    expect(shading.props.fill).toBe(THEMES.dark.colors.background)
   })
 
   it('has an empty state', async () => {

@@ -21,7 +21,7 @@ function extendToEdges(columns, tableWidth) {
 
 /** One day's slice of `table`. A single SVG of all days would exceed Android's texture size. */
 export const ForecastDay = memo(function ForecastDay({ day, table }) {
-  const { tw, colors } = useTheme()
+  const { tw, colors, isDark } = useTheme()
   const { axis, columns, optionalRows } = table
   const left = day.startIndex * COLUMN_WIDTH
   const width = day.points.length * COLUMN_WIDTH
@@ -38,8 +38,8 @@ export const ForecastDay = memo(function ForecastDay({ day, table }) {
         <Path
           testID="night-shading"
           d={buildNightPath(day.points, axis.height)}
-          fill={colors.text}
-          fillOpacity={0.07}
+          fill={isDark ? colors.background : colors.text}
+          fillOpacity={isDark ? 1 : 0.07}
         />
         <WindCurves
           points={extendToEdges(columns, tableWidth)}
