@@ -76,6 +76,7 @@ test('article states', async ({ page }) => {
 
 test('videos', async ({ page }) => {
   await page.goto('/videos')
+  await expect(page.getByText('Riding the channel wind')).toBeVisible()
   await saveScreenshot(page, 'videos')
   await page.getByText('Riding the channel wind').click()
   await expect(page.getByText('0:03')).toBeVisible()
@@ -134,6 +135,7 @@ test('favourites without content', async ({ page }) => {
   await page.evaluate(() => localStorage.clear())
   await installLocalizedSession(page, await createMember())
   await page.reload()
+  await expect(page.getByText(translate('news.favourites.article.emptyTitle'))).toBeVisible()
   await saveScreenshot(page, 'favourites-empty')
 })
 
