@@ -1,4 +1,5 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native'
+import { Keyboard } from 'react-native'
 
 import { fakeServices } from '../../../dev/fakes'
 import {
@@ -159,6 +160,16 @@ describe('profile step', () => {
     expect(getRequests(server, 'PATCH /me')).toEqual([])
   })
 
+  it('closes the keyboard when only the terms are missing', async () => {
+    await renderApp({ path: 'sign-in', user: NEW_USER })
+    fireEvent.changeText(screen.getByLabelText('Display name'), 'Giulia R.')
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss')
+
+    await userEvent.press(getButton('Join Refolo'))
+
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1)
+  })
+
   it('saves the name and the acceptance', async () => {
     const routes = { 'PATCH /me': TEST_MEMBER }
     const server = await renderApp({ path: 'sign-in', user: NEW_USER, routes })
@@ -245,6 +256,14 @@ describe('after a 401', () => {
     await signInAs(server, TEST_MEMBER)
 
     expect(screen.getByLabelText('Details (optional)')).toHaveDisplayValue(NOTE)
+  })
+
+  it("closes the first member's form when another member signs in", async () => {
+    const server = await expireSessionInForm()
+
+    await signInAs(server, OTHER_MEMBER)
+
+    expect(screen.queryByDisplayValue(NOTE, { includeHiddenElements: true })).toBeNull()
   })
 
   it("closes the first member's conversation when another member signs in", async () => {

@@ -4,14 +4,13 @@ import { View } from 'react-native'
 import { useDispatch } from 'react-redux'
 
 import { api, startSession } from '../../../store'
-import { Button, Notice, useFormat } from '../../../ui'
+import { Button } from '../../../ui'
 import { CODE_LENGTH, CodeInput } from './CodeInput'
 import { ResendButton } from './ResendButton'
 import { SignInStep } from './SignInStep'
 
 export function CodeStep({ email, onChangeEmail }) {
   const { t } = useTranslation()
-  const { formatError } = useFormat()
   const dispatch = useDispatch()
   const [code, setCode] = useState('')
   const [error, setError] = useState(null)
@@ -48,6 +47,7 @@ export function CodeStep({ email, onChangeEmail }) {
       icon="email-fast-outline"
       title={t('account.signIn.codeTitle')}
       message={t('account.signIn.codeMessage', { email })}
+      error={error}
       button={{
         label: t('account.signIn.continue'),
         isLoading: isVerifying,
@@ -60,7 +60,6 @@ export function CodeStep({ email, onChangeEmail }) {
         isInvalid={error?.status === 422 && code === ''}
         onChange={handleChange}
       />
-      {error && <Notice tone="error" message={formatError(error)} />}
       <View>
         <ResendButton email={email} onSettled={handleResend} />
         <Button variant="text" label={t('account.signIn.changeEmail')} onPress={onChangeEmail} />

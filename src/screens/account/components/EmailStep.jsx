@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
 import { api, INPUT_LIMITS, selectExpiredUserId } from '../../../store'
-import { Button, Notice, TextField, useFormat } from '../../../ui'
+import { Button, TextField, useFormat } from '../../../ui'
 import { useOpenPublicPage } from '../useOpenPublicPage'
 import { SignInStep } from './SignInStep'
 
@@ -12,7 +12,7 @@ const isValidEmail = (email) => email.length <= maxLength && new RegExp(pattern)
 
 export function EmailStep({ initialEmail, onCodeSent }) {
   const { t } = useTranslation()
-  const { formatError, language } = useFormat()
+  const { language } = useFormat()
   const openPublicPage = useOpenPublicPage()
   const context = useSelector(selectExpiredUserId) ? 'expired' : undefined
   const { control, handleSubmit } = useForm({
@@ -33,6 +33,7 @@ export function EmailStep({ initialEmail, onCodeSent }) {
       icon="sail-boat"
       title={t('account.signIn.emailTitle', { context })}
       message={t('account.signIn.emailMessage', { context })}
+      error={error}
       button={{
         label: t(error ? 'common.retry' : 'account.signIn.sendCode'),
         isLoading,
@@ -53,7 +54,6 @@ export function EmailStep({ initialEmail, onCodeSent }) {
         enterKeyHint="send"
         onSubmitEditing={handleSend}
       />
-      {error && <Notice tone="error" message={formatError(error)} />}
       <Button
         variant="text"
         role="link"

@@ -1,5 +1,6 @@
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
 import { useTheme } from '../../../styles'
 import { Card, FieldMessage } from '../../../ui'
@@ -16,6 +17,10 @@ export function DirectionField({ control }) {
 
   return (
     <Card title={t('conditions.direction')} style={fieldState.invalid && tw`border-error`}>
+      {/* Above the rose, whose lower edge is off a small screen. */}
+      <View style={tw`-mt-3 mb-3`}>
+        <FieldMessage error={fieldState.error?.message} />
+      </View>
       <CompassSelector
         isSingleChoice
         label={t('conditions.direction')}
@@ -23,7 +28,6 @@ export function DirectionField({ control }) {
         centerText={field.value ? t(`compass.${field.value}`) : t('common.choose')}
         onToggle={field.onChange}
       />
-      <FieldMessage error={fieldState.error?.message} />
     </Card>
   )
 }
