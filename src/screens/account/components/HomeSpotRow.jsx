@@ -30,7 +30,7 @@ export function HomeSpotRow() {
   return (
     <>
       <ListRow
-        icon="map-marker-star-outline"
+        icon="home-outline"
         title={t('account.preferences.homeSpot')}
         value={options.find((option) => option.value === homeSpotId)?.label}
         onPress={handlePress}
