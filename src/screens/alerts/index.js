@@ -7,7 +7,6 @@ export { EmailAlertsRow } from './EmailAlertsRow'
 export { PushListener } from './PushListener'
 export { PushStatusNotice } from './PushStatusNotice'
 export { useAlertCount } from './useAlerts'
-export { usePushStatus } from './usePushStatus'
 
 export const alertsRoutes = {
   Alerts: { screen: AlertsScreen, linking: 'alerts' },
