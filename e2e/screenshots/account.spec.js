@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto'
 
 import {
   API_URL,
+  callApi,
+  createMember,
   getSession,
   installLocalizedSession,
   overrideResponse,
@@ -59,6 +61,17 @@ test('sign-in unreachable', async ({ page }) => {
   await saveScreenshot(page, 'account-sign-in-error')
 })
 
+test('sign-in after a 401', async ({ page }) => {
+  const session = await createMember()
+  await installLocalizedSession(page, session)
+  await page.goto('/my-space')
+  await page.getByText(session.user.displayName).waitFor()
+  await callApi('DELETE', '/auth/session', { session })
+  await page.reload()
+  await waitForText(page, 'account.signIn.emailMessage_expired')
+  await saveScreenshot(page, 'account-sign-in-expired')
+})
+
 test('member', async ({ page }) => {
   await installLocalizedSession(page, await getSession('member1@refolo.test'))
   await page.goto('/my-space')
@@ -79,6 +92,8 @@ test('member', async ({ page }) => {
   await clickButton(page, 'common.close')
   await clickButton(page, 'account.deletion.title')
   await saveScreenshot(page, 'account-delete')
+  await clickButton(page, 'account.deletion.submit')
+  await saveScreenshot(page, 'account-delete-confirmation')
 })
 
 test('about', async ({ page }) => {

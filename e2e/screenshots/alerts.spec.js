@@ -75,6 +75,13 @@ test('alert limit without a push transport', async ({ page }) => {
   await saveScreenshot(page, 'alerts-editor-limit')
 })
 
+test('editor of a deleted alert', async ({ page }) => {
+  await installLocalizedSession(page, await createMember())
+  await page.goto('/alerts/edit?alertId=deleted')
+  await expect(page.getByText(translate('alerts.editor.notFound'))).toBeVisible()
+  await saveScreenshot(page, 'alerts-editor-not-found')
+})
+
 test('alerts signed out', async ({ page }) => {
   await page.goto('/alerts')
   await expect(page.getByText(translate('alerts.signedOutTitle'))).toBeVisible()
@@ -88,5 +95,8 @@ for (const state of ['loading', 'error']) {
     await page.goto('/alerts')
     await expect(page.getByRole('heading', { name: translate('alerts.title') })).toBeVisible()
     await saveScreenshot(page, `alerts-${state}`)
+    await page.goto('/alerts/edit?alertId=unloaded')
+    await page.getByRole('heading', { name: translate('alerts.editor.title') }).waitFor()
+    await saveScreenshot(page, `alerts-editor-${state}`)
   })
 }

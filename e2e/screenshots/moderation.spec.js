@@ -43,6 +43,12 @@ test('blocked users', async ({ page }) => {
   await saveScreenshot(page, 'moderation-blocks')
 })
 
+test('blocked users signed out', async ({ page }) => {
+  await page.goto('/blocked-users')
+  await page.getByText(translate('moderation.blocks.signedOutTitle')).waitFor()
+  await saveScreenshot(page, 'moderation-blocks-signed-out')
+})
+
 for (const state of ['loading', 'error']) {
   test(`blocked users ${state}`, async ({ page }) => {
     await signIn(page)

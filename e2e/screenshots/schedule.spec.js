@@ -56,3 +56,17 @@ for (const [stateName, state] of Object.entries(STATES)) {
     await saveScreenshot(page, `schedule-${stateName}`)
   })
 }
+
+for (const state of ['loading', 'error']) {
+  test(`season and event ${state}`, async ({ page }) => {
+    await installLocalizedSession(page, await createMember())
+    await overrideResponse(page, '/me/season', state)
+    await overrideResponse(page, '/events/unloaded', state)
+    await page.goto('/my-season')
+    await page.getByRole('heading', { name: translate('schedule.season.title') }).waitFor()
+    await saveScreenshot(page, `schedule-season-${state}`)
+    await page.goto('/events/unloaded')
+    await page.getByRole('heading', { name: translate('schedule.event.title') }).waitFor()
+    await saveScreenshot(page, `schedule-event-${state}`)
+  })
+}
