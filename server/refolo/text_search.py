@@ -9,14 +9,15 @@ from sqlalchemy.orm import MappedColumn, mapped_column
 
 # Created by migration 0001.
 SEARCH_CONFIGURATION = "unaccented"
+# The default parser would index "4/3" and "kite.bar" as one token each, and skip "<size M>".
+WORD_SEPARATORS = "/.-_@:,<>&"
 WORD_PATTERN = re.compile(r"[^\W_]+")
 
 
 def create_search_column(*column_names: str) -> MappedColumn[str]:
     """Return a generated tsvector column over the non-null columns `column_names`."""
     document = " || ' ' || ".join(column_names)
-    # The default parser would index "4/3" and "kite.bar" as single tokens.
-    words = f"translate({document}, '/.-_@:,', '       ')"
+    words = f"translate({document}, '{WORD_SEPARATORS}', '{' ' * len(WORD_SEPARATORS)}')"
     expression = f"to_tsvector('{SEARCH_CONFIGURATION}', {words})"
     return mapped_column(TSVECTOR, Computed(expression, persisted=True), deferred=True)
 

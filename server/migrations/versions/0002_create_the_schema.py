@@ -316,7 +316,7 @@ def upgrade() -> None:
             "search_vector",
             postgresql.TSVECTOR(),
             sa.Computed(
-                "to_tsvector('unaccented', translate(title || ' ' || description || ' ' || town, '/.-_@:,', '       '))",
+                "to_tsvector('unaccented', translate(title || ' ' || description || ' ' || town, '/.-_@:,<>&', '          '))",
                 persisted=True,
             ),
             nullable=False,
@@ -744,7 +744,7 @@ def upgrade() -> None:
             "search_vector",
             postgresql.TSVECTOR(),
             sa.Computed(
-                "to_tsvector('unaccented', translate(title || ' ' || coalesce(author_name, '') || ' ' || regexp_replace(body_md, '\\]\\([^)]*\\)', ' ', 'g'), '/.-_@:,', '       '))",
+                "to_tsvector('unaccented', translate(title || ' ' || coalesce(author_name, '') || ' ' || regexp_replace(body_md, '\\]\\([^)]*\\)', ' ', 'g'), '/.-_@:,<>&', '          '))",
                 persisted=True,
             ),
             nullable=False,
