@@ -22,8 +22,8 @@ export async function installLocalizedSession(page, session) {
 /** Writes screenshots/VARIANT/`name`.png once images and transitions have settled. */
 export async function saveScreenshot(page, name) {
   const variant = test.info().project.name.replace('screenshots-', '')
-  await page.evaluate(() => document.fonts.ready)
   await page.waitForTimeout(SETTLE_MS)
+  await page.evaluate(() => document.fonts.ready)
   await page.screenshot({
     path: path.join(PROJECT_DIRECTORY, 'screenshots', variant, `${name}.png`)
   })

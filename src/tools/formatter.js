@@ -53,7 +53,8 @@ export function createFormatter({ t, language, unit, timeZone }) {
   function formatDuration(durationMs) {
     const minuteCount = Math.ceil(durationMs / MINUTE_MS)
     const parts = { hours: Math.floor(minuteCount / 60), minutes: minuteCount % 60 }
-    return t(parts.hours > 0 ? 'time.hoursAndMinutes' : 'time.minutes', parts)
+    if (parts.hours === 0) return t('time.minutes', parts)
+    return t(parts.minutes === 0 ? 'time.hours' : 'time.hoursAndMinutes', parts)
   }
 
   /** Translates an RTK Query error. The server's `details` are available as placeholders. */

@@ -18,7 +18,11 @@ export function ConfirmDialog({
   const { tw } = useTheme()
   return (
     <Portal>
-      <Dialog visible onDismiss={() => onAnswer(false)} style={tw`rounded-control`}>
+      <Dialog
+        visible
+        onDismiss={() => onAnswer(false)}
+        style={tw`rounded-control border border-divider`}
+      >
         <Dialog.Content role="alertdialog" style={tw`gap-3 pb-2`}>
           <Text variant="headline" role="heading">
             {title}

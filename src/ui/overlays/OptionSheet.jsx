@@ -32,7 +32,7 @@ export function OptionSheet({ isVisible, title, options, value, onSelect, onDism
         overlayAccessibilityLabel={t('common.cancel')}
         style={tw`mb-0 justify-end`}
         contentContainerStyle={[
-          tw`max-h-[80%] rounded-t-control bg-surface`,
+          tw`max-h-[80%] rounded-t-control border border-b-0 border-divider bg-surface`,
           { paddingBottom: insets.bottom }
         ]}
       >
