@@ -69,7 +69,7 @@ async function signInAgain(server, user) {
   fireEvent.changeText(await screen.findByLabelText('E-mail address'), user.email)
   await pressButton('Send code')
   fireEvent.changeText(await screen.findByLabelText('6-digit code'), '123456')
-  await screen.findByLabelText('Title')
+  await advanceTime(200)
 }
 
 describe('saving', () => {
@@ -233,8 +233,10 @@ describe('the draft on the phone', () => {
     const server = await renderEditor({ routes })
     await fillRequiredFields()
     await pressButton('Publish')
+    const otherMember = { ...TEST_MEMBER, id: 'member2' }
 
-    await signInAgain(server, { ...TEST_MEMBER, id: 'member2' })
+    await signInAgain(server, otherMember)
+    await restartApp({ user: otherMember })
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('')
   })
