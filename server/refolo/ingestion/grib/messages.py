@@ -1,5 +1,6 @@
 """Reads a GRIB file one message at a time and keeps only the values at the spots."""
 
+import time
 from collections import defaultdict
 from collections.abc import Collection, Iterator, Sequence
 from contextlib import contextmanager
@@ -23,6 +24,9 @@ UNIT_VECTOR_BY_PARAMETER = {
     Parameter.CURRENT_U: 1,
     Parameter.CURRENT_V: 1j,
 }
+
+# A back-office upload is read inside a gevent worker, which serves other requests during a sleep.
+YIELD_SECONDS = 0.000_001
 
 # One value per spot, by validity time.
 Steps = dict[datetime, Values]
@@ -52,6 +56,7 @@ class GribReader:
     def read_runs(self, path: Path) -> dict[datetime, Run]:
         with open_grib_file(path) as stream:
             for message_number in count(1):
+                time.sleep(YIELD_SECONDS)
                 with locate_refusal(f"Message {message_number}"):
                     try:
                         message = eccodes.codes_grib_new_from_file(stream)
