@@ -77,14 +77,22 @@ test('an upload appears on the map without a reload', async ({ page, request }) 
   )
 })
 
-test('the map opens with a marker for every spot, and none overlaps', async ({ page }) => {
-  const { items: spots } = await callApi('GET', '/spots')
+for (const [width, height] of [
+  [390, 844],
+  [360, 740]
+]) {
+  test(`a ${width}×${height} map has a marker for every spot, and none overlaps`, async ({
+    page
+  }) => {
+    const { items: spots } = await callApi('GET', '/spots')
+    await page.setViewportSize({ width, height })
 
-  await page.goto('/wind')
+    await page.goto('/wind')
 
-  await expect(page.getByTestId(/^marker-pill-/)).toHaveCount(spots.length)
-  expect(await findOverlappingMarkers(page)).toEqual([])
-})
+    await expect(page.getByTestId(/^marker-pill-/)).toHaveCount(spots.length)
+    expect(await findOverlappingMarkers(page)).toEqual([])
+  })
+}
 
 test('markers stay apart when the map is zoomed out', async ({ page }) => {
   await page.goto('/wind')

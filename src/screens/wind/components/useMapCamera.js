@@ -3,7 +3,7 @@ import { useReducedMotion } from 'react-native-reanimated'
 
 import { createRegion, fitRegion } from '../../../tools/mapProjection'
 
-export const MAP_PADDING = 44
+export const MAP_PADDING = 20
 const ANIMATION_DURATION_MS = 350
 // Native maps report a slightly different span after every pan.
 const SCALE_TOLERANCE = 0.005
