@@ -9,7 +9,7 @@ import { isReadingOutdated, sortSpotsByLiveWind } from '../../tools/wind'
 import { Icon, Skeleton, Text, Touchable, useClock, WindPill } from '../../ui'
 import { useWindText } from './components/useWindText'
 
-const ROW_CLASSES = 'min-h-12 flex-row items-center gap-3 border-b border-divider bg-surface px-4'
+const ROW_CLASSES = 'min-h-12 flex-row items-center gap-2 border-b border-divider bg-surface px-4'
 
 /** The live wind at the home spot or, until one is chosen, at the windiest spot. */
 export function HomeSpotStrip() {
