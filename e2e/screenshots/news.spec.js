@@ -68,6 +68,7 @@ test('article', async ({ page }) => {
 
 test('article states', async ({ page }) => {
   await page.goto('/articles/antifouling-test')
+  await expect(page.getByText(translate('states.notFoundTitle'))).toBeVisible()
   await saveScreenshot(page, 'article-not-found')
   await overrideResponse(page, '/articles/spring-regatta-preview', 'loading')
   await page.goto('/articles/spring-regatta-preview')

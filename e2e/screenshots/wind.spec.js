@@ -82,6 +82,10 @@ for (const [name, path, apiPath, state] of [
   ['map-error', '/wind', '/spots', 'error'],
   ['map-empty', '/wind', '/spots', EMPTY_PAGE],
   ['spot-loading', '/spots/gallico', '/spots', 'loading'],
+  ['spot-not-found', '/spots/gallico', '/spots', EMPTY_PAGE],
+  ['list-loading', '/spots', '/spots', 'loading'],
+  ['list-error', '/spots', '/spots', 'error'],
+  ['list-empty', '/spots', '/spots', EMPTY_PAGE],
   ['spot-no-forecast', '/spots/gallico', '/spots/gallico/forecast', { issuedAt: null, items: [] }]
 ]) {
   test(`state: ${name}`, async ({ page }) => {
