@@ -121,6 +121,17 @@ describe('tides', () => {
     expect(screen.getAllByText('No times for this day')).toHaveLength(1)
   })
 
+  it('marks the day on which the table ends', async () => {
+    const lastEvent = { time: new Date().toISOString(), type: 'high', heightM: 0.2 }
+
+    await renderSea({
+      'GET /ports/harbour/tides': createTable([lastEvent]),
+      'GET /ports/harbour/current': createTable([])
+    })
+
+    expect(screen.getByText('The table ends here')).toBeOnTheScreen()
+  })
+
   it('counts down to the next extreme', async () => {
     await renderSea()
 

@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native'
 import { usePortCurrent, usePortTides, useSpots } from '../../store'
 import { useTheme } from '../../styles'
 import { addCalendarDays, toCalendarDate } from '../../tools/dates'
+import { capitalizeFirst } from '../../tools/text'
 import { createTideEvents } from '../../tools/tides'
 import {
   Card,
@@ -25,8 +26,6 @@ import { TideEventRow } from './components/TideEventRow'
 import { useCurrentTable } from './components/useCurrentTable'
 
 const DAY_COUNT = 7
-
-const capitalize = (text) => text[0].toUpperCase() + text.slice(1)
 
 export function SeaWeekScreen({ route }) {
   const { portId } = route.params
@@ -53,7 +52,7 @@ export function SeaWeekScreen({ route }) {
   const mainQuery = queries.find(({ data }) => Boolean(data) === hasEvents) ?? tidesQuery
 
   const renderDay = (date) => (
-    <Card key={date} title={capitalize(formatDate(date, 'EEEE d MMMM'))}>
+    <Card key={date} title={capitalizeFirst(formatDate(date, 'EEEE d MMMM'))}>
       <EventColumns>
         <DayEvents
           title={t('sea.current.title')}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { useTheme } from '../../../styles'
+import { capitalizeFirst } from '../../../tools/text'
 import { QueryList, Text, useFormat } from '../../../ui'
 import { buildEventRows } from '../buildEventRows'
 import { useSetEventSaved } from '../useSeason'
@@ -8,7 +9,6 @@ import { useToday } from '../useToday'
 import { EventRow } from './EventRow'
 
 const getRowType = (row) => row.type
-const capitalizeText = (text) => text[0].toUpperCase() + text.slice(1)
 
 /** Lists `events` by month, with a bookmark on each. `events` is undefined until it has loaded. */
 export function EventList({ query, events, savedEvents = [], empty }) {
@@ -38,7 +38,7 @@ export function EventList({ query, events, savedEvents = [], empty }) {
       >
         {row.type === 'past'
           ? t('schedule.past')
-          : capitalizeText(formatDate(row.month, 'LLLL yyyy'))}
+          : capitalizeFirst(formatDate(row.month, 'LLLL yyyy'))}
       </Text>
     )
   }

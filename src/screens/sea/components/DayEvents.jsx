@@ -11,6 +11,8 @@ export function DayEvents({ title, date, events, EventRow }) {
   const { tw } = useTheme()
   const { timeZone } = useFormat()
   const dayEvents = events.filter(({ time }) => toCalendarDate(time, timeZone) === date)
+  // A table can end in the middle of a day, which must not look complete.
+  const isLastDay = dayEvents.includes(events[events.length - 1])
   return (
     <View style={tw`gap-1`}>
       <Text variant="overline" color="textMuted" role="heading">
@@ -19,9 +21,9 @@ export function DayEvents({ title, date, events, EventRow }) {
       {dayEvents.map((event) => (
         <EventRow key={event.time} event={event} />
       ))}
-      {dayEvents.length === 0 && (
+      {(dayEvents.length === 0 || isLastDay) && (
         <Text variant="small" color="textMuted">
-          {t('sea.noEvents')}
+          {t(isLastDay ? 'sea.tableEnd' : 'sea.noEvents')}
         </Text>
       )}
     </View>
