@@ -30,6 +30,7 @@ export async function installSession(page, session) {
   await page.addInitScript(({ token, user }) => {
     if (localStorage.getItem('persist:session')) return
     localStorage.setItem('fake-keychain', token)
+    localStorage.setItem('persist:drafts', JSON.stringify({ ownerId: JSON.stringify(user.id) }))
     localStorage.setItem('persist:session', JSON.stringify({ user: JSON.stringify(user) }))
   }, session)
 }
