@@ -43,7 +43,10 @@ body {
   margin: 0;
   background: var(--background);
   color: var(--text);
-  font: 1rem/1.6 Roboto, system-ui, sans-serif;
+  font:
+    1rem/1.6 Roboto,
+    system-ui,
+    sans-serif;
   overflow-wrap: break-word;
 }
 
