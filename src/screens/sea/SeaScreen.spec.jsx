@@ -122,10 +122,8 @@ describe('tides', () => {
   })
 
   it('marks the day on which the table ends', async () => {
-    const lastEvent = { time: new Date().toISOString(), type: 'high', heightM: 0.2 }
-
     await renderSea({
-      'GET /ports/harbour/tides': createTable([lastEvent]),
+      'GET /ports/harbour/tides': createTable(TIDES.items.slice(0, 2)),
       'GET /ports/harbour/current': createTable([])
     })
 
