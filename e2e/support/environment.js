@@ -7,7 +7,7 @@ export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..')
 const apiPort = Number(process.env.E2E_PORT ?? 8100)
 const previewPort = apiPort + 1
 const databaseUrl = new URL(process.env.DATABASE_URL ?? 'postgresql://localhost/refolo_dev')
-databaseUrl.pathname = `/refolo_e2e_${apiPort}`
+databaseUrl.pathname += `_e2e_${apiPort}`
 
 export const API_URL = `http://localhost:${apiPort}`
 export const PREVIEW_URL = `http://localhost:${previewPort}`
