@@ -27,18 +27,23 @@ export function ListRow({
     >
       {icon ? <Icon name={icon} color={isDestructive ? 'error' : 'primary'} /> : leading}
       <View style={tw`flex-1`}>
-        <Text color={isDestructive ? 'error' : 'text'}>{title}</Text>
+        {/* The value moves under the title when both do not fit on one line. */}
+        <View style={tw`flex-row flex-wrap items-center justify-between gap-x-4`}>
+          <Text color={isDestructive ? 'error' : 'text'} style={tw`shrink`}>
+            {title}
+          </Text>
+          {value != null && (
+            <Text variant="small" color="textMuted" style={tw`shrink`}>
+              {value}
+            </Text>
+          )}
+        </View>
         {Boolean(description) && (
           <Text variant="small" color="textMuted">
             {description}
           </Text>
         )}
       </View>
-      {value != null && (
-        <Text variant="small" color="textMuted" style={tw`max-w-[45%] text-right`}>
-          {value}
-        </Text>
-      )}
       {trailing === undefined && onPress ? <Icon name="chevron-right" size={20} /> : trailing}
     </Container>
   )

@@ -26,6 +26,7 @@ export function SegmentedControl({ options, value, onChange, style }) {
           >
             <Text
               variant="smallStrong"
+              maxFontSizeMultiplier={1.5}
               color={isSelected ? 'primary' : 'textMuted'}
               style={tw`text-center`}
             >
