@@ -124,7 +124,10 @@ test("a spot chosen from a later day's ranking opens on that day", async ({ page
   await dayTab.click()
   const dayName = await dayTab.textContent()
 
-  await getMarker(page, 'Punta Pellaro').click()
+  await page
+    .getByRole('button', { name: /, forecast for / })
+    .first()
+    .click()
 
   await expect
     .poll(() => page.getByTestId('forecast-scroll').evaluate(({ scrollLeft }) => scrollLeft))
